@@ -1,0 +1,25 @@
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/{src,dev,test,scripts,modules,plugins}/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@(assets|dev|modules|test)/(.*)$': '<rootDir>/$1/$2',
+    // The same source files that Metro resolves.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+  },
+});
+
+module.exports = {
+  projects: [
+    createProject('ios'),
+    // Pure rules and SQL have no platform branch, so they run once.
+    { ...createProject('android'), testPathIgnorePatterns: ['/src/(domain|data|content)/'] },
+  ],
+  // The first route test on a cold transform cache compiles the whole app.
+  testTimeout: 120_000,
+};
