@@ -1,10 +1,9 @@
-import { Platform } from 'react-native';
-
 import {
   getStoreBillingModule,
   type StoreBillingModule,
   type StoreTransaction,
 } from '@modules/store-billing/storeBilling';
+import { Platform } from 'react-native';
 
 import {
   PREMIUM_PRODUCT_ID,

@@ -1,0 +1,5 @@
+import type { Keyboard } from './keyboard';
+
+export function createDeviceKeyboard(): Keyboard {
+  return {};
+}

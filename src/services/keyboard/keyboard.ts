@@ -1,0 +1,1 @@
+export type Keyboard = Record<string, never>;

@@ -1,0 +1,5 @@
+import type { TimePicker } from './timePicker';
+
+export function createDeviceTimePicker(): TimePicker {
+  return {};
+}
