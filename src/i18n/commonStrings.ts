@@ -1,0 +1,23 @@
+export const commonStrings = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  home: 'Home',
+  loading: 'Loading',
+  locked: 'Premium',
+  retry: 'Retry',
+  save: 'Save',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  decrease: (label: string) => `Decrease ${label}`,
+  increase: (label: string) => `Increase ${label}`,
+  loadFailedTitle: 'Couldn’t load this',
+  loadFailedMessage: 'Your data is safe. Try again.',
+  saveFailed: 'Couldn’t save. Nothing was changed. Check your free space and try again.',
+  soundFailed: 'Couldn’t play the sound. Try again.',
+  disclaimer:
+    'For practice only. Backspan does not diagnose or treat any condition, and promises no gain in intelligence.',
+  levelChange: { up: 'Up', down: 'Down' },
+  levelChangeLabel: { up: 'Level up', down: 'Level down' },
+} as const;

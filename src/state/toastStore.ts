@@ -1,0 +1,22 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'danger';
+}
+
+interface ToastState {
+  toast: Toast | null;
+  showToast(toast: Toast): void;
+  hideToast(): void;
+}
+
+export type ToastStore = StoreApi<ToastState>;
+
+export function createToastStore(): ToastStore {
+  return createStore<ToastState>((set) => ({
+    toast: null,
+    showToast: (toast) => set({ toast }),
+    hideToast: () => set({ toast: null }),
+  }));
+}
