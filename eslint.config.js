@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**', 'playwright.config.ts'];
 
 /** A layer may import only the layers on later rows. `i18n` sits beside `data` and `services`. */
 const LAYER_ROWS = [
@@ -75,10 +75,45 @@ module.exports = defineConfig([
     },
   },
   {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          pathGroups: [
+            { pattern: '@{dev,test,modules,assets}/**', group: 'external' },
+            { pattern: '@/**', group: 'internal' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
+    },
+  },
+  {
     files: ['src/**', 'index.tsx', 'modules/**'],
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...releaseZones] }],
+      // Metro does not tree-shake, so a package root brings every module and font with it.
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: ['date-fns', '@expo/vector-icons', '@expo-google-fonts/rubik'].map((name) => ({
+            name,
+            allowTypeImports: true,
+          })),
+        },
+      ],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'fetch'],
       'no-restricted-properties': ['error', ...hermesRestrictions],
       'no-restricted-syntax': ['error', iteratorHelperRestriction],

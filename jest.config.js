@@ -1,8 +1,15 @@
+// d3 and FlashList ship only ES modules, so Jest must transform them as well.
+const [expoPattern, ...otherPatterns] = require('jest-expo/jest-preset').transformIgnorePatterns;
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/{src,dev,test,scripts,modules,plugins}/**/*.test.{ts,tsx}'],
+  transformIgnorePatterns: [
+    expoPattern.replace('(?!(', '(?!(d3-|internmap|@shopify|'),
+    ...otherPatterns,
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',

@@ -1,3 +1,8 @@
-import fc from 'fast-check';
+import { configureGlobal } from 'fast-check';
 
-fc.configureGlobal({ seed: 20270111, numRuns: 50 });
+configureGlobal({ seed: 20270111, numRuns: 50 });
+
+// expo-router's test library installs Reanimated's own mock, which lacks this hook.
+Object.assign(jest.requireActual('react-native-reanimated/mock'), {
+  useReducedMotion: () => false,
+});

@@ -1,0 +1,5 @@
+import type { FileTransfer } from '@/services/fileTransfer/fileTransfer';
+
+export function createPreviewFileTransfer(): FileTransfer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Keyboard } from '@/services/keyboard/keyboard';
+
+export function createPreviewKeyboard(): Keyboard {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TimePicker } from '@/services/timePicker/timePicker';
+
+export function createPreviewTimePicker(): TimePicker {
+  return {};
+}

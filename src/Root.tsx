@@ -1,0 +1,15 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { Services } from '@/services/services';
+import { ServicesContext } from '@/state/contexts';
+
+const routes = require.context('./app', true, /\.tsx$/);
+
+export function Root({ services }: { services: Services }): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  );
+}

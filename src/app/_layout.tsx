@@ -1,0 +1,2 @@
+export { CrashScreen as ErrorBoundary } from '@/features/root/FailureScreen';
+export { RootLayout as default } from '@/features/root/RootLayout';

@@ -1,0 +1,1 @@
+export { ModeSettingsScreen as default } from '@/features/modeSettings/ModeSettingsScreen';
