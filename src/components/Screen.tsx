@@ -4,12 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, SPACING } from './theme/metrics';
 import { createStylesHook } from './theme/theme';
+import { useBottomInset } from './useBottomInset';
 
 interface ScreenProps {
   header?: ReactNode;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
-  /** False when `children` scroll themselves. They then apply `CONTENT_COLUMN` and the bottom inset. */
+  /** False when `children` scroll themselves. They then apply `CONTENT_COLUMN` and `useBottomInset`. */
   isScrollable?: boolean;
   children: ReactNode;
 }
@@ -22,7 +23,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomPadding = { paddingBottom: Math.max(insets.bottom, SPACING.sm) + SPACING.sm };
+  const bottomPadding = { paddingBottom: useBottomInset() };
   return (
     // Edge-to-edge Android does not resize the window for the keyboard either.
     <KeyboardAvoidingView

@@ -1,6 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/Banner';
@@ -8,8 +7,9 @@ import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
-import { SPACING } from '@/components/theme/metrics';
 import { createStylesHook } from '@/components/theme/theme';
+import { useBottomInset } from '@/components/useBottomInset';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { useScreenNavigation } from '@/components/useScreenNavigation';
 import { selectHomeData } from '@/data/homeQueries';
 import { commonStrings } from '@/i18n/commonStrings';
@@ -27,7 +27,7 @@ import { TodayCard } from './TodayCard';
 
 export function HomeScreen(): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const { openScreen } = useScreenNavigation();
   const { isDiscardNoticeShown, hideDiscardNotice } = useStore(useAppStores().sessionStore);
   const profile = useActiveProfile();
@@ -37,9 +37,21 @@ export function HomeScreen(): ReactElement {
   );
   const homeData = query.status === 'success' ? query.data : null;
 
+  // On a short window a floating button would hide the first row, or the empty state.
+  const isStartDocked = useIsShortWindow();
+  const startButton = (
+    <Button
+      variant="inverse"
+      icon="play"
+      label={homeStrings.start}
+      onPress={() => openScreen('/session')}
+      style={styles.start}
+    />
+  );
+
   return (
     <View style={styles.home}>
-      <Screen header={<HomeHeader profile={profile} />}>
+      <Screen header={<HomeHeader profile={profile} />} footer={isStartDocked && startButton}>
         {isDiscardNoticeShown && (
           <Banner
             tone="warning"
@@ -56,22 +68,19 @@ export function HomeScreen(): ReactElement {
         <QueryView query={query}>
           {(data) => <TodayCard profile={profile} homeData={data} />}
         </QueryView>
-        <View style={styles.startClearance} />
+        {!isStartDocked && <View style={styles.startClearance} />}
       </Screen>
-      <Button
-        variant="inverse"
-        icon="play"
-        label={homeStrings.start}
-        onPress={() => openScreen('/session')}
-        style={[styles.start, { bottom: Math.max(insets.bottom, SPACING.sm) + SPACING.sm }]}
-      />
+      {!isStartDocked && (
+        <View style={[styles.floating, { bottom: bottomInset }]}>{startButton}</View>
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ shadows }) => ({
   home: { flex: 1 },
-  start: { position: 'absolute', alignSelf: 'center', minWidth: 200, boxShadow: shadows.floating },
+  floating: { position: 'absolute', alignSelf: 'center' },
+  start: { alignSelf: 'center', minWidth: 200, boxShadow: shadows.floating },
   // Lets the last row scroll clear of the floating button.
   startClearance: { height: 60 },
 }));
