@@ -3,6 +3,7 @@ import type { Session } from '@/domain/session';
 import { getCurrentStreak } from '@/domain/streak';
 import type { SqlExecutor } from '@/services/sql/sqlConnection';
 
+import { selectDailySessionCounts } from './sessionCounts';
 import { parseSessionRow, SESSION_COLUMNS, type SessionRow } from './sessionRows';
 
 export interface HomeData {
@@ -22,11 +23,7 @@ export async function selectHomeData(
      WHERE profile_id = ? AND local_date = ? ORDER BY started_at DESC`,
     [profileId, today],
   );
-  const dateRows = await sql.select<{ localDate: LocalDate }>(
-    'SELECT DISTINCT local_date AS localDate FROM sessions WHERE profile_id = ?',
-    [profileId],
-  );
-  const trainingDates = dateRows.map(({ localDate }) => localDate);
+  const trainingDates = [...(await selectDailySessionCounts(sql, profileId)).keys()];
   return {
     todaySessions: sessionRows.map(parseSessionRow),
     trainingDates,

@@ -44,6 +44,82 @@ CREATE TABLE trials (
   PRIMARY KEY (session_key, trial_index)
 ) STRICT, WITHOUT ROWID;
 
+-- Derived from sessions by the two triggers below, so that Home and Progress read one row per day
+-- and parse no JSON. There is no update trigger, since a stored session never changes.
+CREATE TABLE daily_totals (
+  profile_id    TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
+  local_date    TEXT NOT NULL,
+  mode_id       TEXT NOT NULL,
+  session_count INTEGER NOT NULL,
+  max_n         INTEGER NOT NULL,
+  n_sum         INTEGER NOT NULL,
+  percent_sum   INTEGER NOT NULL,
+  duration_ms   INTEGER NOT NULL,
+  PRIMARY KEY (profile_id, local_date, mode_id)
+) STRICT, WITHOUT ROWID;
+
+CREATE TABLE daily_stream_totals (
+  profile_id   TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
+  mode_id      TEXT NOT NULL,
+  stream       TEXT NOT NULL,
+  local_date   TEXT NOT NULL,
+  hits         INTEGER NOT NULL,
+  misses       INTEGER NOT NULL,
+  false_alarms INTEGER NOT NULL,
+  PRIMARY KEY (profile_id, mode_id, stream, local_date)
+) STRICT, WITHOUT ROWID;
+
+-- A percentage rounds down. Adding 1e-9 first keeps 0.29 * 100, which is 28.999…, at 29.
+CREATE TRIGGER add_session_to_totals AFTER INSERT ON sessions
+BEGIN
+  INSERT INTO daily_totals
+  VALUES (new.profile_id, new.local_date, new.mode_id, 1, new.n, new.n,
+          CAST(new.overall * 100 + 1e-9 AS INTEGER), new.duration_ms)
+  ON CONFLICT DO UPDATE SET
+    session_count = session_count + 1,
+    max_n = max(max_n, excluded.max_n),
+    n_sum = n_sum + excluded.n_sum,
+    percent_sum = percent_sum + excluded.percent_sum,
+    duration_ms = duration_ms + excluded.duration_ms;
+
+  -- SQLite's grammar requires a WHERE clause between a SELECT and ON CONFLICT.
+  INSERT INTO daily_stream_totals
+  SELECT new.profile_id, new.mode_id, value ->> 'stream', new.local_date,
+         value ->> 'hits', value ->> 'misses', value ->> 'falseAlarms'
+  FROM json_each(new.per_stream) WHERE true
+  ON CONFLICT DO UPDATE SET
+    hits = hits + excluded.hits,
+    misses = misses + excluded.misses,
+    false_alarms = false_alarms + excluded.false_alarms;
+END;
+
+-- Recomputes the day, because a maximum cannot be decremented. The WHEN clause skips the sessions
+-- of a deleted profile, whose totals the cascade deletes.
+CREATE TRIGGER remove_session_from_totals AFTER DELETE ON sessions
+WHEN EXISTS (SELECT 1 FROM profiles WHERE id = old.profile_id)
+BEGIN
+  DELETE FROM daily_totals
+  WHERE profile_id = old.profile_id AND mode_id = old.mode_id AND local_date = old.local_date;
+
+  INSERT INTO daily_totals
+  SELECT profile_id, local_date, mode_id, count(*), max(n), sum(n),
+         sum(CAST(overall * 100 + 1e-9 AS INTEGER)), sum(duration_ms)
+  FROM sessions
+  WHERE profile_id = old.profile_id AND mode_id = old.mode_id AND local_date = old.local_date
+  GROUP BY local_date;
+
+  DELETE FROM daily_stream_totals
+  WHERE profile_id = old.profile_id AND mode_id = old.mode_id AND local_date = old.local_date
+    AND stream IN (SELECT value ->> 'stream' FROM json_each(old.per_stream));
+
+  INSERT INTO daily_stream_totals
+  SELECT profile_id, mode_id, value ->> 'stream' AS stream, local_date,
+         sum(value ->> 'hits'), sum(value ->> 'misses'), sum(value ->> 'falseAlarms')
+  FROM sessions, json_each(per_stream)
+  WHERE profile_id = old.profile_id AND mode_id = old.mode_id AND local_date = old.local_date
+  GROUP BY stream;
+END;
+
 CREATE TABLE reminder (
   id               INTEGER PRIMARY KEY CHECK (id = 1),
   enabled          INTEGER NOT NULL CHECK (enabled IN (0, 1)),

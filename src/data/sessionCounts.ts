@@ -1,9 +1,27 @@
+import type { LocalDate } from '@/domain/localDate';
 import type { SqlExecutor } from '@/services/sql/sqlConnection';
+
+import { selectTuples } from './selectTuples';
 
 /** Session count by profile id. A profile without sessions has no entry. */
 export async function selectSessionCounts(sql: SqlExecutor): Promise<Map<string, number>> {
   const rows = await sql.select<{ profileId: string; sessionCount: number }>(
-    'SELECT profile_id AS profileId, count(*) AS sessionCount FROM sessions GROUP BY profile_id',
+    `SELECT profile_id AS profileId, sum(session_count) AS sessionCount
+     FROM daily_totals GROUP BY profile_id`,
   );
   return new Map(rows.map(({ profileId, sessionCount }) => [profileId, sessionCount]));
+}
+
+/** The profile's session count by date, over all modes. A date without sessions has no entry. */
+export async function selectDailySessionCounts(
+  sql: SqlExecutor,
+  profileId: string,
+): Promise<Map<LocalDate, number>> {
+  const entries = await selectTuples<[LocalDate, number]>(
+    sql,
+    `SELECT json_array(local_date, sum(session_count)) AS tuple
+     FROM daily_totals WHERE profile_id = ? GROUP BY local_date`,
+    [profileId],
+  );
+  return new Map(entries);
 }
