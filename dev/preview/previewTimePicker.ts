@@ -1,5 +1,0 @@
-import type { TimePicker } from '@/services/timePicker/timePicker';
-
-export function createPreviewTimePicker(): TimePicker {
-  return {};
-}

@@ -1,5 +1,0 @@
-import type { TimePicker } from './timePicker';
-
-export function createDeviceTimePicker(): TimePicker {
-  return {};
-}
