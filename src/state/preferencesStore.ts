@@ -2,12 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/data/database';
 import { selectPreferences, upsertPreferences } from '@/data/preferencesRepository';
-import type { Preferences } from '@/domain/preferences';
+import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/preferences';
 
 interface PreferencesState {
   preferences: Preferences;
   /** Applies `changes` at once, so that controls do not lag. A failed save undoes them and rejects. */
   updatePreferences(changes: Partial<Preferences>): Promise<void>;
+  /** Returns to the defaults after the stored preferences were deleted. */
+  resetPreferences(): void;
 }
 
 export type PreferencesStore = StoreApi<PreferencesState>;
@@ -26,5 +28,7 @@ export async function loadPreferencesStore(database: Database): Promise<Preferen
         throw error;
       }
     },
+
+    resetPreferences: () => set({ preferences: DEFAULT_PREFERENCES }),
   }));
 }

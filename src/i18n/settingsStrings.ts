@@ -1,0 +1,32 @@
+export const settingsStrings = {
+  title: 'Settings',
+  theme: 'Theme',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  sessionSection: 'During a session',
+  volume: 'Volume',
+  muted: 'Muted',
+  feedback: 'Feedback flashes',
+  haptics: 'Haptics',
+  modeSettings: 'Mode settings',
+  routineSection: 'Routine',
+  dailyGoal: 'Daily goal',
+  dailyGoalHint: 'Sessions a day',
+  helpSection: 'Help',
+  tutorial: 'Replay the tutorial',
+  about: 'About',
+  dataSection: 'Your data stays on this device',
+  backup: 'Export and import',
+  premium: 'Backspan Premium',
+  premiumOffer: 'Pay once. No subscription.',
+  unlocked: 'Unlocked',
+  deleteAll: 'Delete all data',
+  deleteAllTitle: 'Delete all data?',
+  deleteAllMessage:
+    'This removes every profile, session, setting and reminder from this device. It can’t be undone. If you bought Premium, you keep it.',
+  deletionOutcomes: {
+    deleted: 'All data deleted.',
+    cleanupFailed:
+      'Your data was deleted, but the cleanup didn’t finish. A reminder or temporary files may remain.',
+    failed: 'Couldn’t delete your data. Nothing was changed. Try again.',
+  },
+} as const;
