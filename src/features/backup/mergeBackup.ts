@@ -1,0 +1,43 @@
+import { selectLocalData } from '@/data/backupQueries';
+import { upsertProfile } from '@/data/profileRepository';
+import { insertSessions } from '@/data/sessionWriter';
+import { MAX_PROFILE_COUNT } from '@/domain/access';
+import type { Backup, BackupSession } from '@/domain/backup/backupFormat';
+import { planImport, type ImportPlan } from '@/domain/backup/importPlan';
+import { decodeTrialLog } from '@/domain/backup/trialLog';
+import type { SessionRecord } from '@/domain/session';
+import type { SqlExecutor } from '@/services/sql/sqlConnection';
+
+import { processInBatches, type ProgressListener } from './processInBatches';
+
+function createImportedRecord({ trialLog, ...session }: BackupSession): SessionRecord {
+  return { session: { ...session, source: 'imported' }, trials: decodeTrialLog(session, trialLog) };
+}
+
+export async function previewImport(sql: SqlExecutor, backup: Backup): Promise<ImportPlan> {
+  return planImport(backup, await selectLocalData(sql));
+}
+
+/**
+ * Must run in a transaction. It plans again, since the data may have changed after the preview.
+ * Trials are decoded per batch, because all of them at once would take several times the memory.
+ */
+export async function mergeBackup(
+  sql: SqlExecutor,
+  backup: Backup,
+  onProgress?: ProgressListener,
+): Promise<ImportPlan> {
+  const plan = await previewImport(sql, backup);
+  if (plan.exceedsProfileLimit) {
+    throw new RangeError(
+      `${plan.localProfileCount} local and ${plan.newProfiles.length} new profiles exceed the limit of ${MAX_PROFILE_COUNT}`,
+    );
+  }
+  for (const profile of plan.newProfiles) await upsertProfile(sql, profile);
+  await processInBatches(
+    plan.newSessions,
+    (batch) => insertSessions(sql, batch.map(createImportedRecord)),
+    onProgress,
+  );
+  return plan;
+}
