@@ -22,7 +22,9 @@ function createColumns<Key extends string, Value>(
   keys: readonly Key[],
   getColumn: (key: Key) => Value[],
 ): Columns<Key, Value> {
-  return Object.fromEntries(keys.map((key) => [key, getColumn(key)])) as Columns<Key, Value>;
+  const columns: Columns<Key, Value> = {};
+  for (const key of keys) columns[key] = getColumn(key);
+  return columns;
 }
 
 export function getTargetIndexes(trials: readonly Trial[], stream: Stream): number[] {
