@@ -1,0 +1,18 @@
+import type { ActionOutcome, PurchaseProgress } from '@/state/premiumStore';
+
+export type UnlockNotice = ActionOutcome | 'pending' | 'saveFailed';
+
+/** The one message that Unlock shows, or null for none. */
+export function getUnlockNotice(
+  { product, runningAction, outcome, isPending, unsavedGrant }: PurchaseProgress,
+  isPremium: boolean,
+): UnlockNotice | null {
+  const isSuccess = outcome === 'purchased' || outcome === 'restored' || outcome === 'alreadyOwned';
+  // Premium can also come and go outside an action: by an approved payment, or by a refund.
+  if (isPremium) return isSuccess ? outcome : 'purchased';
+  if (unsavedGrant) return 'saveFailed';
+  if (runningAction) return null;
+  if (outcome && !isSuccess) return outcome;
+  if (product.status === 'error' || product.status === 'timeout') return product.status;
+  return isPending ? 'pending' : null;
+}
