@@ -1,10 +1,10 @@
 import '@expo/metro-runtime';
 
-import { Root } from '@/Root';
 import { registerRootComponent } from 'expo';
 
+import { DevApp } from './DevApp';
 import { createDevServices } from './devServices';
 
 const services = createDevServices();
 
-registerRootComponent(() => <Root services={services} />);
+registerRootComponent(() => <DevApp services={services} />);

@@ -7,11 +7,11 @@ export function getUnlockNotice(
   { product, runningAction, outcome, isPending, unsavedGrant }: PurchaseProgress,
   isPremium: boolean,
 ): UnlockNotice | null {
+  if (unsavedGrant && !isPremium) return 'saveFailed';
+  if (runningAction) return null;
   const isSuccess = outcome === 'purchased' || outcome === 'restored' || outcome === 'alreadyOwned';
   // Premium can also come and go outside an action: by an approved payment, or by a refund.
   if (isPremium) return isSuccess ? outcome : 'purchased';
-  if (unsavedGrant) return 'saveFailed';
-  if (runningAction) return null;
   if (outcome && !isSuccess) return outcome;
   if (product.status === 'error' || product.status === 'timeout') return product.status;
   return isPending ? 'pending' : null;

@@ -1,0 +1,32 @@
+import { test, type Page } from '@playwright/test';
+
+import { captureScreen } from './captureScreen';
+
+async function pressButton(page: Page, name: string) {
+  await page.getByRole('button', { name }).click();
+}
+
+const STATES = {
+  unlock: { query: '', button: null, text: 'Buy for' },
+  'unlock-purchased': { query: '', button: 'Buy for', text: 'Premium is unlocked' },
+  'unlock-pending': { query: 'billing=pending', button: 'Buy for', text: 'Waiting for approval' },
+  'unlock-nothing-to-restore': { query: '', button: 'Restore', text: 'Nothing to restore' },
+  'unlock-unavailable': { query: 'billing=error', button: null, text: 'Store unavailable' },
+};
+
+for (const [name, { query, button, text }] of Object.entries(STATES)) {
+  test(name, async ({ page }) => {
+    await page.goto(`/unlock?sessions=0&${query}`);
+    if (button) await pressButton(page, button);
+    await page.getByText(text).waitFor();
+    await captureScreen(page, name);
+  });
+}
+
+test('unlock loading, then timeout', async ({ page }) => {
+  await page.goto('/unlock?sessions=0&billing=timeout');
+  await page.getByText('Getting the price').waitFor();
+  await captureScreen(page, 'unlock-loading');
+  await page.getByText('Store unavailable').waitFor();
+  await captureScreen(page, 'unlock-timeout');
+});
