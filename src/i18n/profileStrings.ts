@@ -8,7 +8,8 @@ export const profileStrings = {
   sessionCount: (count: number) =>
     count === 0 ? 'No sessions yet' : formatCount(count, 'session'),
   usage: (count: number, maxCount: number) => `${count} of ${maxCount} profiles`,
-  limitReached: (maxCount: number) => `${maxCount} of ${maxCount} profiles. Delete one to add another.`,
+  limitReached: (maxCount: number) =>
+    `${maxCount} of ${maxCount} profiles. Delete one to add another.`,
   freeLimit: (maxCount: number) =>
     `Premium adds up to ${maxCount} profiles, each with its own level and history.`,
   lockedTitle: 'Other profiles need Premium',

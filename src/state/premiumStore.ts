@@ -17,12 +17,7 @@ const STORE_TIMEOUT_MS = 15_000;
 type PremiumAction = 'buy' | 'restore' | 'save';
 
 export type ActionOutcome =
-  | 'purchased'
-  | 'restored'
-  | 'alreadyOwned'
-  | 'nothingToRestore'
-  | 'error'
-  | 'timeout';
+  'purchased' | 'restored' | 'alreadyOwned' | 'nothingToRestore' | 'error' | 'timeout';
 
 /** The progress of a purchase. `dataStore.isPremium` says whether premium is unlocked. */
 export interface PurchaseProgress {

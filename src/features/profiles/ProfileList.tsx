@@ -27,10 +27,7 @@ function getCaption(profileCount: number, canSwitchProfile: boolean): string {
     : profileStrings.limitReached(MAX_PROFILE_COUNT);
 }
 
-export function ProfileList({
-  sessionCounts,
-  canSwitchProfile,
-}: ProfileListProps): ReactElement {
+export function ProfileList({ sessionCounts, canSwitchProfile }: ProfileListProps): ReactElement {
   const { openScreen } = useScreenNavigation();
   const updatePreferences = useUpdatePreferences();
   const profiles = useProfiles();

@@ -8,8 +8,7 @@ import {
 } from '@/domain/profile';
 
 type NameResult =
-  | { isValid: true; name: string }
-  | { isValid: false; error: ProfileNameError | 'taken' };
+  { isValid: true; name: string } | { isValid: false; error: ProfileNameError | 'taken' };
 
 /** `otherProfiles` excludes the profile being renamed, which may change only its case. */
 export function parseProfileName(text: string, otherProfiles: readonly Profile[]): NameResult {
