@@ -5,7 +5,8 @@ import { getMode } from '@/domain/modes';
 import { getOverallPercent, getStreamPercent } from '@/domain/scoring';
 import type { Session } from '@/domain/session';
 import { commonStrings } from '@/i18n/commonStrings';
-import { formatCount, formatLevel, formatTime, joinDetails } from '@/i18n/format';
+import { formatCount, formatTime, joinDetails } from '@/i18n/format';
+import { formatSessionTitle } from '@/i18n/sessionDescription';
 import { getStreamName } from '@/i18n/streamStrings';
 import { useLocaleSettings } from '@/state/useLocaleSettings';
 
@@ -39,7 +40,7 @@ export function SessionRow({ session, profileName, ...rowProps }: SessionRowProp
   const direction = session.levelChange === 0 ? null : session.levelChange > 0 ? 'up' : 'down';
   const directionColor = direction === 'up' ? 'success' : 'warning';
   const label = [
-    `${modeName} ${formatLevel(session.n)}`,
+    formatSessionTitle(session),
     profileName,
     time,
     percent,
