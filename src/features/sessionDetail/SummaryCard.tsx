@@ -1,0 +1,107 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { ListCard } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/components/theme/metrics';
+import { getOverallPercent } from '@/domain/scoring';
+import type { Session, SessionRecord } from '@/domain/session';
+import { commonStrings } from '@/i18n/commonStrings';
+import { formatCount, formatDuration, joinDetails } from '@/i18n/format';
+import { summarizeMistakes } from '@/i18n/mistakeSummary';
+import { formatSessionStart } from '@/i18n/sessionDescription';
+import { sessionDetailStrings } from '@/i18n/sessionDetailStrings';
+import { useToday } from '@/state/contexts';
+import { useProfiles } from '@/state/selectors';
+import { useLocaleSettings } from '@/state/useLocaleSettings';
+
+import { listSessionSettings } from './sessionSettings';
+import { buildStreamMetrics } from './streamMetrics';
+import { StreamList, StreamTable } from './StreamStatistics';
+import { TermsSheet } from './TermsSheet';
+
+function LevelChangeBadge({ session }: { session: Session }): ReactElement | null {
+  const { up, down } = commonStrings.levelChangeLabel;
+  if (session.levelChange === 0) return null;
+  return session.levelChange > 0 ? (
+    <Badge label={up} tone="success" icon="arrow-up" />
+  ) : (
+    <Badge label={down} tone="warning" icon="arrow-down" />
+  );
+}
+
+function Overview({ record }: { record: SessionRecord }): ReactElement {
+  const { session } = record;
+  const profiles = useProfiles();
+  const [areTermsOpen, setAreTermsOpen] = useState(false);
+  const percent = getOverallPercent(session);
+  const profileName = profiles.find(({ id }) => id === session.profileId)?.name ?? null;
+  const details = joinDetails(
+    profiles.length > 1 && profileName,
+    formatSessionStart(session, useToday(), useLocaleSettings()),
+    formatCount(session.trials, 'trial'),
+    formatDuration(session.durationMs),
+    session.source === 'imported' && sessionDetailStrings.imported,
+  );
+  return (
+    <View style={[styles.section, styles.overview]}>
+      <View style={styles.scoreRow}>
+        <View style={styles.score}>
+          <Text variant="title" aria-label={sessionDetailStrings.overallScore(percent)}>
+            {percent}%
+          </Text>
+          <LevelChangeBadge session={session} />
+        </View>
+        <IconButton
+          icon="help"
+          label={sessionDetailStrings.termsTitle}
+          onPress={() => setAreTermsOpen(true)}
+        />
+      </View>
+      <Text variant="smallLabel">{summarizeMistakes(record)}</Text>
+      <Text variant="caption" color="textSecondary">
+        {details}
+      </Text>
+      {areTermsOpen && <TermsSheet onClose={() => setAreTermsOpen(false)} />}
+    </View>
+  );
+}
+
+interface SummaryCardProps {
+  record: SessionRecord;
+  /** Whether the streams fit side by side. */
+  isTable: boolean;
+}
+
+export function SummaryCard({ record, isTable }: SummaryCardProps): ReactElement {
+  const streams = buildStreamMetrics(record);
+  return (
+    <ListCard>
+      <Overview record={record} />
+      <View style={styles.section}>
+        {isTable ? <StreamTable streams={streams} /> : <StreamList streams={streams} />}
+      </View>
+      <View style={[styles.section, styles.settings]}>
+        {listSessionSettings(record.session).map(({ name, value }) => (
+          <View key={name} accessible aria-label={`${name}: ${value}`} style={styles.setting}>
+            <Text variant="badge" weight="regular" color="textSecondary">
+              {name}
+            </Text>
+            <Text variant="smallLabel">{value}</Text>
+          </View>
+        ))}
+      </View>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  overview: { gap: 2 },
+  scoreRow: { flexDirection: 'row', alignItems: 'center' },
+  score: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  settings: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  setting: { minWidth: '33%', paddingRight: SPACING.sm },
+});

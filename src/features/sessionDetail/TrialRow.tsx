@@ -1,0 +1,121 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View, type FlexStyle } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/components/theme/metrics';
+import type { Outcome } from '@/domain/scoring';
+import { sessionDetailStrings } from '@/i18n/sessionDetailStrings';
+
+import { PREVIEW_SIZE, StimulusPreview } from './StimulusPreview';
+import { getLogRowLabel, type LogCell } from './trialLog';
+import type { LogLayout } from './useLogLayout';
+
+const { outcomeBadges, trialNumberHeader } = sessionDetailStrings;
+
+const OUTCOME_BADGES: Partial<Record<Outcome, ComponentProps<typeof Badge>>> = {
+  hit: { label: outcomeBadges.hit, tone: 'success', icon: 'checkmark' },
+  miss: { label: outcomeBadges.miss, tone: 'warning', icon: 'ellipse-outline' },
+  falseAlarm: { label: outcomeBadges.falseAlarm, tone: 'danger', icon: 'close' },
+};
+
+function getColumnStyle({ columnCount }: LogLayout): FlexStyle {
+  // Rounded down, so that a rounding error cannot wrap the last column.
+  return { width: `${Math.floor(100 / columnCount)}%`, paddingRight: SPACING.xs };
+}
+
+interface TrialCellProps {
+  cell: LogCell;
+  gridSize: number;
+  layout: LogLayout;
+}
+
+function TrialCell({ cell, gridSize, layout }: TrialCellProps): ReactElement {
+  const badge = cell.outcome && OUTCOME_BADGES[cell.outcome];
+  return (
+    <View style={[styles.cell, getColumnStyle(layout)]}>
+      {!layout.isTable && (
+        <Text variant="badge" weight="medium" color="textSecondary">
+          {cell.streamName}
+        </Text>
+      )}
+      <View style={styles.stimulus}>
+        <StimulusPreview cell={cell} gridSize={gridSize} />
+        {badge && <Badge {...badge} />}
+      </View>
+      {cell.note !== null && (
+        <Text variant="caption" color={cell.isMistake ? 'text' : 'textSecondary'}>
+          {cell.note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface TrialRowProps {
+  trialIndex: number;
+  cells: readonly LogCell[];
+  gridSize: number;
+  layout: LogLayout;
+}
+
+export function TrialRow({ trialIndex, cells, gridSize, layout }: TrialRowProps): ReactElement {
+  return (
+    <View accessible aria-label={getLogRowLabel(trialIndex, cells)} style={styles.row}>
+      <View style={[layout.isTable && styles.centeredNumber, { width: layout.trialNumberWidth }]}>
+        <Text variant="caption" color="textSecondary" isTabular>
+          {trialIndex + 1}
+        </Text>
+      </View>
+      <View style={styles.cells}>
+        {cells.map((cell) => (
+          <TrialCell key={cell.stream} cell={cell} gridSize={gridSize} layout={layout} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface TrialHeaderRowProps {
+  streamNames: readonly string[];
+  layout: LogLayout;
+}
+
+/** Hidden from screen readers, because each row's label names its streams. */
+export function TrialHeaderRow({ streamNames, layout }: TrialHeaderRowProps): ReactElement {
+  return (
+    <View aria-hidden style={styles.row}>
+      <Text variant="caption" color="textSecondary" style={{ width: layout.trialNumberWidth }}>
+        {trialNumberHeader}
+      </Text>
+      <View style={styles.cells}>
+        {streamNames.map((name) => (
+          <Text key={name} variant="caption" color="textSecondary" style={getColumnStyle(layout)}>
+            {name}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  centeredNumber: { minHeight: PREVIEW_SIZE, justifyContent: 'center' },
+  cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  cell: { gap: SPACING.xs },
+  stimulus: {
+    minHeight: PREVIEW_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+});
