@@ -12,7 +12,7 @@ export async function selectSessionCounts(sql: SqlExecutor): Promise<Map<string,
   return new Map(rows.map(({ profileId, sessionCount }) => [profileId, sessionCount]));
 }
 
-/** The profile's session count by date, over all modes. A date without sessions has no entry. */
+/** The profile's session count over all modes for each date that has a session, oldest first. */
 export async function selectDailySessionCounts(
   sql: SqlExecutor,
   profileId: string,
@@ -20,7 +20,7 @@ export async function selectDailySessionCounts(
   const entries = await selectTuples<[LocalDate, number]>(
     sql,
     `SELECT json_array(local_date, sum(session_count)) AS tuple
-     FROM daily_totals WHERE profile_id = ? GROUP BY local_date`,
+     FROM daily_totals WHERE profile_id = ? GROUP BY local_date ORDER BY local_date`,
     [profileId],
   );
   return new Map(entries);
