@@ -1,0 +1,122 @@
+import type { CDPSession, Page } from '@playwright/test';
+import {
+  createScriptedPlayer,
+  OPERATOR_LABEL,
+  TILE_LABEL,
+  type PlayOptions,
+} from '@test/scriptedPlayer';
+
+import { getSoundSet } from '@/domain/soundSets';
+import type { Clip } from '@/services/sound/soundPlayer';
+
+interface RecordedTrial {
+  /** When the tiles entered the document. */
+  renderTimeMs: number;
+  labels: string[];
+  playbacks: { url: string; timeMs: number }[];
+}
+
+declare global {
+  interface Window {
+    recordedTrials: RecordedTrial[];
+  }
+}
+
+/** Runs in the page. Records each stimulus as it is rendered, with the clips played since the last. */
+function recordTrials() {
+  const playbacks: RecordedTrial['playbacks'] = [];
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    playbacks.push({ url: this.src, timeMs: performance.now() });
+    return play.call(this);
+  };
+  window.recordedTrials = [];
+  let wasTileShown = false;
+  new MutationObserver(() => {
+    const renderTimeMs = performance.now();
+    const labels = [...document.querySelectorAll('[data-testid=stage] [aria-label]')]
+      .filter((element) => !element.closest('[aria-hidden=true]'))
+      .map((element) => element.ariaLabel ?? '');
+    const isTileShown = labels.some((label) => label.startsWith('Tile'));
+    if (isTileShown && !wasTileShown) {
+      window.recordedTrials.push({ renderTimeMs, labels, playbacks: playbacks.splice(0) });
+    }
+    wasTileShown = isTileShown;
+  }).observe(document, { subtree: true, attributeFilter: ['aria-hidden'] });
+}
+
+/** Call it before `page.goto`. */
+export async function installTrialRecorder(page: Page) {
+  await page.addInitScript(recordTrials);
+}
+
+/** Resolves null if the session pauses or ends first. */
+async function waitForTrial(page: Page, recordIndex: number) {
+  const handle = await page.waitForFunction(
+    (index) => window.recordedTrials[index] ?? !document.querySelector('[data-testid=stage]'),
+    recordIndex,
+    { polling: 50 },
+  );
+  const trial: RecordedTrial | true = await handle.jsonValue();
+  return trial === true ? null : trial;
+}
+
+function parseClipUrl(url: string): Clip {
+  const [, soundSetId, clipName] = /sounds\/([^/]+)\/([^.]+)\./.exec(url) ?? [];
+  const clipIndex = getSoundSet(soundSetId).clips.findIndex(
+    (name) => name.split('.')[0] === clipName,
+  );
+  if (clipIndex === -1) throw new Error(`url "${url}" is not a clip of soundSets.json`);
+  return { soundSetId, clipIndex };
+}
+
+/** Lands one finger on each button in a single touch event. */
+async function touchTogether(page: Page, client: CDPSession, labels: string[]) {
+  const touchPoints = await Promise.all(
+    labels.map(async (name, id) => {
+      const box = await page.getByRole('button', { name, exact: true }).boundingBox();
+      if (!box) throw new Error(`button "${name}" is not visible`);
+      return { id, x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    }),
+  );
+  await client.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/**
+ * Plays from the countdown to the end, knowing only what is on screen and what is played. Needs
+ * `installTrialRecorder`. Stops early after `maxTrialCount` trials.
+ */
+export async function playSession(
+  page: Page,
+  options: PlayOptions & { maxTrialCount?: number } = {},
+) {
+  await page.getByTestId('stage').waitFor();
+  await page.evaluate(() => (window.recordedTrials = []));
+  const heading = page.getByRole('heading', { name: /^\d+-back$/ });
+  const n = options.n ?? parseInt(await heading.last().innerText());
+  const choosePresses = createScriptedPlayer({ ...options, n });
+  const client = await page.context().newCDPSession(page);
+  const trials: (RecordedTrial & { fingerCount: number })[] = [];
+
+  while (trials.length !== options.maxTrialCount) {
+    const trial = await waitForTrial(page, trials.length);
+    if (!trial) break;
+    const operatorLabel = trial.labels.find((label) => OPERATOR_LABEL.test(label));
+    const presses = choosePresses({
+      tileLabels: trial.labels.filter((label) => TILE_LABEL.test(label)),
+      operatorLabel,
+      clips: trial.playbacks.map(({ url }) => parseClipUrl(url)),
+    });
+    const labels = presses.map(({ label }) => label);
+    if (options.input === 'keyboard') {
+      for (const { code } of presses) await page.keyboard.press(code);
+    } else if (operatorLabel) {
+      for (const label of labels) await touchTogether(page, client, [label]);
+    } else if (labels.length > 0) {
+      await touchTogether(page, client, labels);
+    }
+    trials.push({ ...trial, fingerCount: labels.length });
+  }
+  return trials;
+}
