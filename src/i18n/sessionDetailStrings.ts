@@ -19,12 +19,15 @@ export const sessionDetailStrings = {
   noValueLabel: 'none',
   milliseconds: (durationMs: number) => `${Math.round(durationMs)} ms`,
   settings: {
+    length: 'Trials',
     interval: 'Time per trial',
     display: 'Display time',
     matchRate: 'Match rate',
     grid: 'Grid',
     soundSet: 'Sound set',
   },
+  length: (trialsBase: number, trialsPerN: number) =>
+    trialsPerN === 0 ? String(trialsBase) : `${trialsBase} + ${trialsPerN}/level`,
   termsTitle: 'What the numbers mean',
   terms: [
     {

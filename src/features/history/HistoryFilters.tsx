@@ -27,16 +27,18 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
 
   return (
     <View style={styles.filters}>
-      <FilterChip
-        label={historyStrings.profileFilter}
-        options={[
-          { value: null, label: historyStrings.allProfiles },
-          ...profiles.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
-        value={profileId}
-        onChange={(value) => onChange({ profileId: value })}
-        isHighlighted={profileId !== null}
-      />
+      <View style={styles.profileFilter}>
+        <FilterChip
+          label={historyStrings.profileFilter}
+          options={[
+            { value: null, label: historyStrings.allProfiles },
+            ...profiles.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={profileId}
+          onChange={(value) => onChange({ profileId: value })}
+          isHighlighted={profileId !== null}
+        />
+      </View>
       <FilterChip
         label={historyStrings.modeFilter}
         options={[
@@ -57,4 +59,6 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
 
 const styles = StyleSheet.create({
   filters: { flexDirection: 'row', gap: SPACING.sm },
+  // Does not shrink, so a long mode name cannot truncate a short profile name.
+  profileFilter: { maxWidth: '50%' },
 });

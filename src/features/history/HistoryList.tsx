@@ -101,6 +101,6 @@ export function HistoryList({ pages, isEveryProfile, emptyState }: HistoryListPr
 }
 
 const styles = StyleSheet.create({
-  dayHeader: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  dayHeader: { paddingTop: SPACING.md, paddingBottom: SPACING.md },
   footer: { paddingTop: SPACING.lg },
 });

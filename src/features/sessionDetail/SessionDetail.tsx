@@ -16,7 +16,7 @@ import { getStreamName } from '@/i18n/streamStrings';
 import { SummaryCard } from './SummaryCard';
 import { buildLogCells } from './trialLog';
 import { TrialHeaderRow, TrialRow } from './TrialRow';
-import { useLogLayout } from './useLogLayout';
+import { useDetailLayout } from './useDetailLayout';
 
 /** The summary and the trial log. A row's cells are built only when it scrolls into view. */
 export function SessionDetail({ record }: { record: SessionRecord }): ReactElement {
@@ -24,7 +24,7 @@ export function SessionDetail({ record }: { record: SessionRecord }): ReactEleme
   const sequence = useMemo(() => getTrialSequence(record), [record]);
   const mistakes = useMemo(() => findMistakes(sequence), [sequence]);
   const { mode } = sequence;
-  const layout = useLogLayout(mode.streams.length);
+  const { logLayout: layout, hasStatisticsTable } = useDetailLayout(mode.streams.length);
   const contentStyle = useListContentStyle();
   const [isMistakesOnly, setIsMistakesOnly] = useState(false);
   const mistakeTrialIndexes = new Set(mistakes.map(({ trialIndex }) => trialIndex));
@@ -40,7 +40,7 @@ export function SessionDetail({ record }: { record: SessionRecord }): ReactEleme
       <CardSegment isFirst={index === 0 && !layout.isTable} isLast={index === trials.length - 1}>
         <TrialRow
           trialIndex={trial.index}
-          cells={isFiltered ? cells.filter(({ isMistake }) => isMistake) : cells}
+          cells={isFiltered ? cells.filter(({ explanation }) => explanation !== null) : cells}
           gridSize={settings.gridSize}
           layout={layout}
         />
@@ -51,7 +51,7 @@ export function SessionDetail({ record }: { record: SessionRecord }): ReactEleme
   const header = (
     <>
       <View style={styles.summary}>
-        <SummaryCard record={record} isTable={layout.isTable} />
+        <SummaryCard record={record} hasStatisticsTable={hasStatisticsTable} />
         <SegmentedControl
           label={sessionDetailStrings.logFilter}
           options={[

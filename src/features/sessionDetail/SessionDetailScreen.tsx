@@ -10,11 +10,11 @@ import { useScreenNavigation } from '@/components/useScreenNavigation';
 import { selectSessionRecord } from '@/data/sessionRepository';
 import type { SessionRecord } from '@/domain/session';
 import { historyStrings } from '@/i18n/historyStrings';
-import { formatSessionTitle } from '@/i18n/sessionDescription';
 import { sessionDetailStrings } from '@/i18n/sessionDetailStrings';
 import { useDeleteSession } from '@/state/useDeleteSession';
 import { useQuery } from '@/state/useQuery';
 
+import { getDetailHeadings } from './detailHeadings';
 import { SessionDetail } from './SessionDetail';
 
 export function SessionDetailScreen(): ReactElement {
@@ -38,7 +38,7 @@ export function SessionDetailScreen(): ReactElement {
       }
     />
   );
-  const title = record ? formatSessionTitle(record.session) : undefined;
+  const title = record ? getDetailHeadings(record.session).title : undefined;
 
   return (
     <Screen

@@ -23,7 +23,6 @@ export function StimulusPreview({ cell, gridSize }: StimulusPreviewProps): React
   const { colors } = useTheme();
   const { stream, value, stimulusText, outcome } = cell;
   const isScored = outcome !== null;
-  const textColor = isScored ? 'text' : 'textSecondary';
   switch (stream === 'arithmetic' ? stream : STREAM_MODALITIES[stream]) {
     case 'position':
       return (
@@ -36,13 +35,8 @@ export function StimulusPreview({ cell, gridSize }: StimulusPreviewProps): React
       );
     case 'color':
       return (
-        <View style={styles.swatchRow}>
-          <View style={styles.swatch}>
-            <StimulusTile size={PREVIEW_SIZE - 2} content={{ colorIndex: value }} />
-          </View>
-          <Text variant="caption" color={textColor}>
-            {stimulusText}
-          </Text>
+        <View style={styles.swatch}>
+          <StimulusTile size={PREVIEW_SIZE - 2} content={{ colorIndex: value }} />
         </View>
       );
     case 'image':
@@ -53,7 +47,12 @@ export function StimulusPreview({ cell, gridSize }: StimulusPreviewProps): React
     case 'audio':
     case 'arithmetic':
       return (
-        <Text variant="label" weight="semibold" color={textColor} style={styles.text}>
+        <Text
+          variant="label"
+          weight="semibold"
+          color={isScored ? 'text' : 'textSecondary'}
+          style={styles.text}
+        >
           {stimulusText}
         </Text>
       );
@@ -61,7 +60,6 @@ export function StimulusPreview({ cell, gridSize }: StimulusPreviewProps): React
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  swatchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   // The outline keeps the white swatch visible on a white card.
   swatch: {
     borderWidth: 1,

@@ -25,7 +25,7 @@ function MetricRow({ metric, streams }: StreamsProps & { metric: Metric }): Reac
       aria-label={`${METRIC_NAMES[metric]}: ${valueLabels.join(', ')}`}
       style={styles.row}
     >
-      <Text variant="smallLabel" weight="regular" color="textSecondary" style={styles.name}>
+      <Text variant="caption" color="textSecondary" style={styles.name}>
         {METRIC_NAMES[metric]}
       </Text>
       {streams.map(({ streamName, values }) => (
@@ -104,9 +104,9 @@ export function StreamList({ streams }: StreamsProps): ReactElement {
 
 const styles = StyleSheet.create({
   table: { gap: 6 },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
-  name: { flex: 3 },
-  value: { flex: 2 },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  name: { flex: 5 },
+  value: { flex: 4 },
   list: { gap: SPACING.md },
   listItem: { gap: 2 },
 });

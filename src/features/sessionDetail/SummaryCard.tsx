@@ -18,6 +18,7 @@ import { useProfiles } from '@/state/selectors';
 import { useLocaleSettings } from '@/state/useLocaleSettings';
 
 import { listSessionSettings } from './sessionSettings';
+import { getDetailHeadings } from './detailHeadings';
 import { buildStreamMetrics } from './streamMetrics';
 import { StreamList, StreamTable } from './StreamStatistics';
 import { TermsSheet } from './TermsSheet';
@@ -36,6 +37,7 @@ function Overview({ record }: { record: SessionRecord }): ReactElement {
   const { session } = record;
   const profiles = useProfiles();
   const [areTermsOpen, setAreTermsOpen] = useState(false);
+  const { subtitle } = getDetailHeadings(session);
   const percent = getOverallPercent(session);
   const profileName = profiles.find(({ id }) => id === session.profileId)?.name ?? null;
   const details = joinDetails(
@@ -47,6 +49,11 @@ function Overview({ record }: { record: SessionRecord }): ReactElement {
   );
   return (
     <View style={[styles.section, styles.overview]}>
+      {subtitle !== null && (
+        <Text variant="label" color="primary">
+          {subtitle}
+        </Text>
+      )}
       <View style={styles.scoreRow}>
         <View style={styles.score}>
           <Text variant="title" aria-label={sessionDetailStrings.overallScore(percent)}>
@@ -71,17 +78,16 @@ function Overview({ record }: { record: SessionRecord }): ReactElement {
 
 interface SummaryCardProps {
   record: SessionRecord;
-  /** Whether the streams fit side by side. */
-  isTable: boolean;
+  hasStatisticsTable: boolean;
 }
 
-export function SummaryCard({ record, isTable }: SummaryCardProps): ReactElement {
+export function SummaryCard({ record, hasStatisticsTable }: SummaryCardProps): ReactElement {
   const streams = buildStreamMetrics(record);
   return (
     <ListCard>
       <Overview record={record} />
       <View style={styles.section}>
-        {isTable ? <StreamTable streams={streams} /> : <StreamList streams={streams} />}
+        {hasStatisticsTable ? <StreamTable streams={streams} /> : <StreamList streams={streams} />}
       </View>
       <View style={[styles.section, styles.settings]}>
         {listSessionSettings(record.session).map(({ name, value }) => (

@@ -9,7 +9,7 @@ import { sessionDetailStrings } from '@/i18n/sessionDetailStrings';
 
 import { PREVIEW_SIZE, StimulusPreview } from './StimulusPreview';
 import { getLogRowLabel, type LogCell } from './trialLog';
-import type { LogLayout } from './useLogLayout';
+import type { LogLayout } from './useDetailLayout';
 
 const { outcomeBadges, trialNumberHeader } = sessionDetailStrings;
 
@@ -43,12 +43,27 @@ function TrialCell({ cell, gridSize, layout }: TrialCellProps): ReactElement {
         <StimulusPreview cell={cell} gridSize={gridSize} />
         {badge && <Badge {...badge} />}
       </View>
-      {cell.note !== null && (
-        <Text variant="caption" color={cell.isMistake ? 'text' : 'textSecondary'}>
-          {cell.note}
+      {cell.reactionTime !== null && (
+        <Text variant="badge" weight="regular" color="textSecondary">
+          {cell.reactionTime}
         </Text>
       )}
     </View>
+  );
+}
+
+function Explanation({ cell }: { cell: LogCell }): ReactElement {
+  return (
+    <Text variant="caption">
+      <Text
+        variant="caption"
+        weight="medium"
+        color={cell.outcome === 'miss' ? 'warning' : 'danger'}
+      >
+        {cell.streamName}:
+      </Text>{' '}
+      {cell.explanation}
+    </Text>
   );
 }
 
@@ -67,10 +82,15 @@ export function TrialRow({ trialIndex, cells, gridSize, layout }: TrialRowProps)
           {trialIndex + 1}
         </Text>
       </View>
-      <View style={styles.cells}>
-        {cells.map((cell) => (
-          <TrialCell key={cell.stream} cell={cell} gridSize={gridSize} layout={layout} />
-        ))}
+      <View style={styles.content}>
+        <View style={styles.cells}>
+          {cells.map((cell) => (
+            <TrialCell key={cell.stream} cell={cell} gridSize={gridSize} layout={layout} />
+          ))}
+        </View>
+        {cells.map(
+          (cell) => cell.explanation !== null && <Explanation key={cell.stream} cell={cell} />,
+        )}
       </View>
     </View>
   );
@@ -88,7 +108,7 @@ export function TrialHeaderRow({ streamNames, layout }: TrialHeaderRowProps): Re
       <Text variant="caption" color="textSecondary" style={{ width: layout.trialNumberWidth }}>
         {trialNumberHeader}
       </Text>
-      <View style={styles.cells}>
+      <View style={[styles.content, styles.cells]}>
         {streamNames.map((name) => (
           <Text key={name} variant="caption" color="textSecondary" style={getColumnStyle(layout)}>
             {name}
@@ -107,8 +127,9 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   centeredNumber: { minHeight: PREVIEW_SIZE, justifyContent: 'center' },
-  cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  cell: { gap: SPACING.xs },
+  content: { flex: 1, rowGap: 6 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  cell: { gap: 2 },
   stimulus: {
     minHeight: PREVIEW_SIZE,
     flexDirection: 'row',

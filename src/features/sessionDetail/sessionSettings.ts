@@ -13,7 +13,8 @@ interface SettingRow {
 export function listSessionSettings({ modeId, settings }: Session): SettingRow[] {
   const names = sessionDetailStrings.settings;
   const { streams } = getMode(modeId);
-  const { gridSize, soundSetId, intervalMs, displayMs, matchRate } = settings;
+  const { gridSize, soundSetId, intervalMs, displayMs, matchRate, trialsBase, trialsPerN } =
+    settings;
   const soundSetNames = (['audio', 'audio2'] as const)
     .filter((channel) => streams.includes(channel))
     .map((channel) => getChannelSoundSet(channel, soundSetId).name);
@@ -21,6 +22,7 @@ export function listSessionSettings({ modeId, settings }: Session): SettingRow[]
   return [
     streams.includes('position') && { name: names.grid, value: `${gridSize}×${gridSize}` },
     soundSetNames.length > 0 && { name: names.soundSet, value: soundSetNames.join(' + ') },
+    { name: names.length, value: sessionDetailStrings.length(trialsBase, trialsPerN) },
     { name: names.interval, value: formatSeconds(intervalMs) },
     { name: names.display, value: formatSeconds(displayMs) },
     hasMatchStream && { name: names.matchRate, value: `${Math.round(matchRate * 100)}%` },

@@ -22,9 +22,9 @@ export interface LogCell {
   value: number;
   stimulusText: string;
   outcome: Outcome | null;
-  isMistake: boolean;
-  /** The explanation of a mistake, or the reaction time of a hit. */
-  note: string | null;
+  reactionTime: string | null;
+  /** Null unless the outcome is a mistake. */
+  explanation: string | null;
 }
 
 function describeStimulus(
@@ -52,25 +52,30 @@ export function buildLogCells(
   return sequence.mode.streams.map((stream) => {
     const mistake = getMistake(sequence, trial, stream);
     const responseMs = trial.responseMs[stream];
-    const reactionTime =
-      responseMs === undefined ? null : sessionDetailStrings.milliseconds(responseMs);
     return {
       stream,
       streamName: getStreamName(stream, sequence.mode),
       ...describeStimulus(sequence, settings, trial, stream),
       outcome: getOutcome(sequence, trial.index, stream),
-      isMistake: mistake !== null,
-      note: mistake ? explainMistake(sequence, settings, mistake) : reactionTime,
+      reactionTime: responseMs === undefined ? null : sessionDetailStrings.milliseconds(responseMs),
+      explanation: mistake && explainMistake(sequence, settings, mistake),
     };
   });
 }
 
-/** "Trial 7. Position: Top left, correct pass. Sound: R, false alarm, R was 2 back, not 3" */
+/** "Trial 7. Position: Top left, correct pass. Sound: R, miss, R was 3 back, at trial 4" */
 export function getLogRowLabel(trialIndex: number, cells: readonly LogCell[]): string {
   const { trial, outcomeLabels, unscored } = sessionDetailStrings;
-  const cellLabels = cells.map(({ streamName, stimulusText, outcome, note }) => {
-    const parts = [stimulusText, outcome ? outcomeLabels[outcome] : unscored, note];
-    return `${streamName}: ${parts.filter(Boolean).join(', ')}`;
-  });
+  const cellLabels = cells.map(
+    ({ streamName, stimulusText, outcome, reactionTime, explanation }) => {
+      const parts = [
+        stimulusText,
+        outcome ? outcomeLabels[outcome] : unscored,
+        reactionTime,
+        explanation,
+      ];
+      return `${streamName}: ${parts.filter(Boolean).join(', ')}`;
+    },
+  );
   return [trial(trialIndex), ...cellLabels].join('. ');
 }
