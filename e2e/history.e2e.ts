@@ -1,0 +1,44 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { getSessionRows, swipeRowOpen } from './historyActions';
+
+/** Past the end of the first page. */
+const SCROLL_DISTANCE = 4200;
+
+async function scrollList(page: Page, distance: number) {
+  await page.mouse.move(200, 500);
+  for (let scrolled = 0; scrolled < distance; scrolled += 600) {
+    await page.mouse.wheel(0, 600);
+    await page.waitForTimeout(150);
+  }
+}
+
+test('a swipe reveals Delete, which removes the session', async ({ page }) => {
+  await page.goto('/history?sessions=1');
+  await getSessionRows(page).waitFor();
+  page.once('dialog', (dialog) => dialog.accept());
+
+  await swipeRowOpen(page, 0);
+  await page.getByText('Delete', { exact: true }).click();
+
+  await expect(page.getByText('No sessions yet', { exact: true })).toBeVisible();
+});
+
+test('the list keeps its position on a later page after a deletion', async ({ page }) => {
+  await page.goto('/history?sessions=200');
+  await getSessionRows(page).first().waitFor();
+  await scrollList(page, SCROLL_DISTANCE);
+  const getScrollOffset = () =>
+    page.evaluate(() =>
+      Math.max(...[...document.querySelectorAll('div')].map(({ scrollTop }) => scrollTop)),
+    );
+  await expect.poll(getScrollOffset).toBe(SCROLL_DISTANCE);
+  page.once('dialog', (dialog) => dialog.accept());
+
+  await page.mouse.click(200, 500);
+  await page.getByRole('button', { name: 'Delete session' }).click();
+  await page.getByText('Session deleted').waitFor();
+  await page.getByText('Session deleted').waitFor({ state: 'hidden' });
+
+  expect(await getScrollOffset()).toBe(SCROLL_DISTANCE);
+});
