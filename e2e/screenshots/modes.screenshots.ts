@@ -46,7 +46,7 @@ test('mode settings', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Base trials' }).fill('5');
   await captureScreen(page, 'mode-settings-invalid');
 
-  await page.getByText('Reset to defaults').scrollIntoViewIfNeeded();
+  await page.getByText('Keeps your level').scrollIntoViewIfNeeded();
   await captureScreen(page, 'mode-settings-end');
 
   await pressButton(page, 'Sound set: Letters');

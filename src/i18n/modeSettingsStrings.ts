@@ -45,7 +45,7 @@ export const modeSettingsStrings = {
   mutedMessage: 'The app’s volume is at 0, so previews are silent.',
   unmute: 'Turn it up',
   reset: 'Reset to defaults',
-  resetHint: 'Keeps your saved level',
+  resetHint: 'Keeps your level',
   summary: (values: SettingsValues) =>
     joinDetails(
       formatLevel(values.n),

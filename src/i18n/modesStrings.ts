@@ -29,6 +29,7 @@ export const modesStrings = {
   order: 'Order',
   orderNames: ORDER_NAMES,
   objects: 'Objects',
+  objectCount: (count: number) => formatCount(count, 'object'),
   variant: ({ crab, objects }: Mode) =>
     joinDetails(ORDER_NAMES[crab ? 'crab' : 'forward'], objects > 1 && `${objects}\u00a0objects`),
   activeLevel: (n: number) => `Your current mode, at ${formatLevel(n)}`,

@@ -33,7 +33,7 @@ export function ModeSettingsScreen(): ReactElement {
   const [edits, setEdits] = useState<Partial<SettingsDraft>>({});
   const savedDraft = createDraft(profile);
   const draft = { ...savedDraft, ...edits };
-  const defaultDraft = createDefaultDraft(profile);
+  const defaultDraft = { ...createDefaultDraft(profile), n: draft.n };
   const { disableGuard } = useDiscardGuard(!areDraftsEqual(draft, savedDraft));
 
   function saveSettings(values: SettingsValues): void {

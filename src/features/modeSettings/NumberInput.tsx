@@ -2,13 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/components/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/components/theme/metrics';
 import { createStylesHook, useTheme } from '@/components/theme/theme';
 import { FONT_FAMILIES, TEXT_STYLES } from '@/components/theme/typography';
 import type { FieldUnit } from '@/domain/settingsDraft';
 import { modeSettingsStrings } from '@/i18n/modeSettingsStrings';
 
-const INPUT_WIDTH = 62;
+/** The widest input that leaves a row on one line on a 320 pt screen. */
+const INPUT_WIDTH = 58;
 const SUFFIX_WIDTH = 14;
 const MAX_FONT_SCALE = 2;
 
@@ -70,7 +71,7 @@ export function NumberInput({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  field: { justifyContent: 'center', marginHorizontal: SPACING.xs },
+  field: { justifyContent: 'center', marginHorizontal: 2 },
   input: {
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 0,
@@ -86,5 +87,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger, color: colors.danger },
-  suffix: { position: 'absolute', right: 10, pointerEvents: 'none' },
+  suffix: { position: 'absolute', right: 8, pointerEvents: 'none' },
 }));

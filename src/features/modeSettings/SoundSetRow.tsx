@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
-import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
+import { SPACING } from '@/components/theme/metrics';
 import { Tile } from '@/components/Tile';
 import { Touchable } from '@/components/Touchable';
 import type { SoundSet } from '@/domain/soundSets';
@@ -41,7 +41,8 @@ export function SoundSetRow({ soundSet, preview, ...rowProps }: SoundSetRowProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingLeft: SPACING.lg },
-  previewButton: { width: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  row: { flexDirection: 'row' },
+  // The tile overflows into the row's padding, which aligns the title with those of other rows.
+  previewButton: { width: 52, justifyContent: 'center', paddingLeft: SPACING.lg },
   choice: { flex: 1 },
 });

@@ -39,15 +39,18 @@ export function ModeSheet({ item, levelsQuery, onChoose, onClose }: ModeSheetPro
       subtitle={loadedLevels && describeLevel(profile, mode, loadedLevels)}
       onClose={onClose}
       footer={
+        // In the footer, the controls stay under the finger while the explanation changes height.
         loadedLevels && (
-          <Button
-            label={mode.id === profile.modeId ? modesStrings.keep : modesStrings.choose}
-            onPress={() => onChoose(mode, loadedLevels)}
-          />
+          <>
+            {item.variants.length > 1 && <VariantControls mode={mode} onChange={setMode} />}
+            <Button
+              label={mode.id === profile.modeId ? modesStrings.keep : modesStrings.choose}
+              onPress={() => onChoose(mode, loadedLevels)}
+            />
+          </>
         )
       }
     >
-      {item.variants.length > 1 && <VariantControls mode={mode} onChange={setMode} />}
       <QueryView query={levelsQuery}>
         {(latestLevels) => (
           <ModeExplanation

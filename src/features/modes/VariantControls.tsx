@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { SectionLabel } from '@/components/SectionLabel';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { SPACING } from '@/components/theme/metrics';
+import { createStylesHook } from '@/components/theme/theme';
 import { getVariant, getVariants } from '@/domain/modeCombinations';
 import type { Mode } from '@/domain/modes';
 import { modesStrings } from '@/i18n/modesStrings';
@@ -18,12 +20,12 @@ interface VariantControlsProps {
 
 /** Chooses among the variants of a workshop combination. */
 export function VariantControls({ mode, onChange }: VariantControlsProps): ReactElement {
+  const styles = useStyles();
   const objectOptions = getVariants(mode)
     .filter(({ crab }) => crab === mode.crab)
-    .map(({ objects }) => ({ value: objects, label: String(objects) }));
+    .map(({ objects }) => ({ value: objects, label: modesStrings.objectCount(objects) }));
   return (
-    <>
-      <SectionLabel>{modesStrings.order}</SectionLabel>
+    <View style={styles.controls}>
       <SegmentedControl
         label={modesStrings.order}
         options={ORDER_OPTIONS}
@@ -31,16 +33,22 @@ export function VariantControls({ mode, onChange }: VariantControlsProps): React
         onChange={(crab) => onChange(getVariant(mode, { crab }))}
       />
       {objectOptions.length > 1 && (
-        <>
-          <SectionLabel>{modesStrings.objects}</SectionLabel>
-          <SegmentedControl
-            label={modesStrings.objects}
-            options={objectOptions}
-            value={mode.objects}
-            onChange={(objects) => onChange(getVariant(mode, { objects }))}
-          />
-        </>
+        <SegmentedControl
+          label={modesStrings.objects}
+          options={objectOptions}
+          value={mode.objects}
+          onChange={(objects) => onChange(getVariant(mode, { objects }))}
+        />
       )}
-    </>
+    </View>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  controls: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

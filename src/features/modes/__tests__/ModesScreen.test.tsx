@@ -34,7 +34,7 @@ test('sets the chosen variant on the profile and returns to Home', async () => {
 
   await pressControl(/^Triple/);
   await pressControl('Crab', 'radio');
-  await pressControl('3', 'radio');
+  await pressControl('3 objects', 'radio');
   await pressControl('Use this mode');
 
   expect(await selectProfiles(storage.rawConnection)).toMatchObject([
@@ -49,7 +49,7 @@ test("opens the active combination's sheet at the active variant", async () => {
   await pressControl('Position, Crab · 2 objects, Current mode');
 
   expect(screen.getByRole('radio', { name: 'Crab' })).toBeChecked();
-  expect(screen.getByRole('radio', { name: '2' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: '2 objects' })).toBeChecked();
 });
 
 test('continues a preset at the level of its latest session', async () => {

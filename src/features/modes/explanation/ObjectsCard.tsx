@@ -6,6 +6,7 @@ import { SPACING } from '@/components/theme/metrics';
 import { createStylesHook } from '@/components/theme/theme';
 import { createRange } from '@/domain/arrays';
 import { getFixationCell } from '@/domain/channelValues';
+import type { Mode } from '@/domain/modes';
 import type { ComparisonRule } from '@/domain/trials';
 import { explanationStrings } from '@/i18n/explanationStrings';
 
@@ -20,13 +21,15 @@ const CELL_GAP = 3;
 const REFERENCE_CELLS = [0, 5, 7, 2];
 const CURRENT_CELLS = [0, 6, 1, 8];
 
-function ObjectGrid({ cells }: { cells: readonly number[] }): ReactElement {
+function ObjectGrid({ mode, cells }: { mode: Mode; cells: readonly number[] }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.grid}>
       {createRange(GRID_SIZE * GRID_SIZE).map((cell) => {
-        const objectIndex = cells.indexOf(cell);
-        const content = { colorIndex: objectIndex, objectNumber: objectIndex + 1 };
+        const objectIndex = cells.slice(0, mode.objects).indexOf(cell);
+        // A color identifies an object only when color is not a stream.
+        const colorIndex = mode.streams.includes('color') ? undefined : objectIndex;
+        const content = { colorIndex, objectNumber: objectIndex + 1 };
         return (
           <View
             key={cell}
@@ -50,8 +53,8 @@ export function ObjectsCard({ mode, n }: ComparisonRule): ReactElement {
       <ExamplePair
         mode={mode}
         n={n}
-        reference={<ObjectGrid cells={REFERENCE_CELLS.slice(0, mode.objects)} />}
-        current={<ObjectGrid cells={CURRENT_CELLS.slice(0, mode.objects)} />}
+        reference={<ObjectGrid mode={mode} cells={REFERENCE_CELLS} />}
+        current={<ObjectGrid mode={mode} cells={CURRENT_CELLS} />}
       />
     </ExplanationCard>
   );

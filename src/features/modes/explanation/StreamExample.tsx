@@ -18,8 +18,11 @@ import { ExamplePair } from './ExamplePair';
 
 const EXAMPLE_SIZE = 46;
 
-/** The channel value that every example shows. */
+/** A channel value whose label is short in every sound set. */
 const EXAMPLE_VALUE = 1;
+
+/** The star. The square would look like the tile's border. */
+const EXAMPLE_SHAPE = 4;
 
 function TileExample(content: TileContent): ReactElement {
   return <StimulusTile content={content} size={EXAMPLE_SIZE} />;
@@ -36,7 +39,7 @@ function ChannelExample({
   const { colors } = useTheme();
   if (channel === 'color') return <TileExample colorIndex={EXAMPLE_VALUE} />;
   if (channel === 'image') return <TileExample imageIndex={EXAMPLE_VALUE} />;
-  if (channel === 'shape') return <TileExample shapeIndex={EXAMPLE_VALUE} />;
+  if (channel === 'shape') return <TileExample shapeIndex={EXAMPLE_SHAPE} />;
   if (channel === 'symbol' || channel === 'audio' || channel === 'audio2') {
     const label = getElement(getChannelSoundSet(channel, soundSetId).labels, EXAMPLE_VALUE);
     if (channel === 'symbol') return <TileExample text={label} />;
