@@ -1,6 +1,7 @@
 import { test, type Page } from '@playwright/test';
 
 import { captureScreen } from './captureScreen';
+import { hideDevPanel } from './hideDevPanel';
 
 const LONGEST_NAME = 'W'.repeat(30);
 
@@ -52,6 +53,6 @@ test('profiles after a refund', async ({ page }) => {
   await page.getByRole('button', { name: 'Developer panel' }).click();
   await page.getByRole('button', { name: 'Refund' }).click();
   await page.getByText('Other profiles need Premium').waitFor();
-  await page.addStyleTag({ content: '[aria-label="Developer panel"] { display: none }' });
+  await hideDevPanel(page);
   await captureScreen(page, 'profiles-locked');
 });

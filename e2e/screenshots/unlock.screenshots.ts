@@ -1,6 +1,7 @@
 import { test, type Page } from '@playwright/test';
 
 import { captureScreen } from './captureScreen';
+import { hideDevPanel } from './hideDevPanel';
 
 async function pressButton(page: Page, name: string) {
   await page.getByRole('button', { name }).click();
@@ -23,10 +24,21 @@ for (const [name, { query, button, text }] of Object.entries(STATES)) {
   });
 }
 
-test('unlock loading, then timeout', async ({ page }) => {
+test('unlock-loading', async ({ page }) => {
   await page.goto('/unlock?sessions=0&billing=timeout');
   await page.getByText('Getting the price').waitFor();
   await captureScreen(page, 'unlock-loading');
+});
+
+test('unlock-timeout', async ({ page }) => {
+  await page.goto('/unlock?sessions=0&panel=1');
+  await page.getByText('Buy for').waitFor();
+  await pressButton(page, 'Developer panel');
+  await page.getByRole('radio', { name: 'Timeout' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Buy for');
+  await hideDevPanel(page);
+  await captureScreen(page, 'unlock-buying');
   await page.getByText('Store unavailable').waitFor();
   await captureScreen(page, 'unlock-timeout');
 });

@@ -5,13 +5,14 @@ import { formatCount } from './format';
 export const profileStrings = {
   title: 'Profiles',
   active: 'Active',
+  /** Wraps as a whole. */
   sessionCount: (count: number) =>
-    count === 0 ? 'No sessions yet' : formatCount(count, 'session'),
+    (count === 0 ? 'No sessions yet' : formatCount(count, 'session')).replaceAll(' ', '\u00a0'),
   usage: (count: number, maxCount: number) => `${count} of ${maxCount} profiles`,
   limitReached: (maxCount: number) =>
     `${maxCount} of ${maxCount} profiles. Delete one to add another.`,
   freeLimit: (maxCount: number) =>
-    `Premium adds up to ${maxCount} profiles, each with its own level and history.`,
+    `Premium allows up to ${maxCount} profiles, each with its own level and history.`,
   lockedTitle: 'Other profiles need Premium',
   lockedMessage: 'Their levels and history are kept.',
   seePremium: 'See Premium',

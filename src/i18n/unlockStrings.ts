@@ -2,7 +2,7 @@ const STORE_UNAVAILABLE = 'Store unavailable, try later.';
 
 export const unlockStrings = {
   title: 'Backspan Premium',
-  tagline: 'Pay once. No subscription.',
+  tagline: 'Pay once. No\u00a0subscription.',
   unlockedTagline: 'Yours to keep.',
   features: {
     workshop: {

@@ -21,7 +21,7 @@ export type ActionOutcome =
 
 /** The progress of a purchase. `dataStore.isPremium` says whether premium is unlocked. */
 export interface PurchaseProgress {
-  product: ProductResult | { status: 'loading' | 'timeout' };
+  product: ProductResult | { status: 'loading' };
   runningAction: PremiumAction | null;
   /** Of the last action. Null after a cancellation, which needs no message. */
   outcome: ActionOutcome | null;
@@ -144,9 +144,7 @@ export function createPremiumStore(core: CoreStores): PremiumStore {
           if (isLatest()) set({ product });
         }
         set({ product: { status: 'loading' }, outcome: null });
-        setProduct(
-          await watchTimeout(billing.getProduct(), () => setProduct({ status: 'timeout' })),
-        );
+        setProduct(await watchTimeout(billing.getProduct(), () => setProduct({ status: 'error' })));
       },
 
       buyPremium: () =>

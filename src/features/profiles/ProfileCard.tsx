@@ -98,6 +98,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     columnGap: SPACING.sm,
     rowGap: 2,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   edit: { marginHorizontal: SPACING.xs, backgroundColor: 'transparent' },
 }));

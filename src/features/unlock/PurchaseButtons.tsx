@@ -9,7 +9,7 @@ function BuyButton(): ReactElement {
   const { product, runningAction, loadProduct, buyPremium } = useStore(useAppStores().premiumStore);
   const isBuying = runningAction === 'buy';
   const isDisabled = runningAction === 'restore';
-  if (product.status === 'error' || product.status === 'timeout') {
+  if (product.status === 'error') {
     return (
       <Button
         icon="refresh"

@@ -13,6 +13,6 @@ export function getUnlockNotice(
   // Premium can also come and go outside an action: by an approved payment, or by a refund.
   if (isPremium) return isSuccess ? outcome : 'purchased';
   if (outcome && !isSuccess) return outcome;
-  if (product.status === 'error' || product.status === 'timeout') return product.status;
+  if (product.status === 'error') return 'error';
   return isPending ? 'pending' : null;
 }

@@ -1,4 +1,6 @@
 import { createFakeBilling, type FakeBillingOptions } from '@dev/billing.fake';
+import { buildProfile } from '@test/builders';
+import { playSession } from '@test/playSession';
 import { advanceTime, pressControl, renderApp, restartApp } from '@test/renderApp';
 import { act, screen } from 'expo-router/testing-library';
 
@@ -169,4 +171,23 @@ test('offers Buy again after a refund', async () => {
 
   expect(screen.getByRole('button', { name: BUY })).toBeOnTheScreen();
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('lets a session in a premium mode finish after a refund', async () => {
+  const modeId = 'position-color-audio';
+  const services = await renderApp({
+    isPremium: true,
+    profiles: [buildProfile({ modeId, settings: { trialsBase: 10, trialsPerN: 0, gridSize: 4 } })],
+    preferences: { explainedModeIds: [modeId] },
+  });
+  await pressControl('Start');
+  setTimeout(services.billing.refundPurchase, 10_000);
+
+  await playSession(services);
+
+  const rows = await services.storage.rawConnection.select(
+    `SELECT sessions.mode_id AS sessionModeId, overall, profiles.mode_id AS profileModeId
+     FROM sessions JOIN profiles ON profiles.id = profile_id`,
+  );
+  expect(rows).toEqual([{ sessionModeId: modeId, overall: 1, profileModeId: 'classic' }]);
 });
