@@ -183,7 +183,7 @@ test('lets a session in a premium mode finish after a refund', async () => {
   await pressControl('Start');
   setTimeout(services.billing.refundPurchase, 10_000);
 
-  await playSession(services);
+  await playSession(services, { modeId });
 
   const rows = await services.storage.rawConnection.select(
     `SELECT sessions.mode_id AS sessionModeId, overall, profiles.mode_id AS profileModeId
