@@ -46,7 +46,7 @@ export interface FakeBilling extends Billing {
   refundPurchase(): void;
 }
 
-export const FAKE_PRICE = '$4.99';
+const FAKE_PRICE = '$4.99';
 export const FAKE_GRANT: Grant = { productId: PREMIUM_PRODUCT_ID, transactionId: 'fake-1' };
 
 export function createFakeBilling(initialOptions: Partial<FakeBillingOptions> = {}): FakeBilling {
