@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -27,8 +28,10 @@ export function ChartHint({ data, sessionCount, onShowAllTime }: ChartHintProps)
         }
       : { message: progressStrings.modeHint(name, modeSessionCount) };
   return (
-    <Card style={{ padding: 0 }}>
+    <Card style={styles.card}>
       <EmptyState icon="trending-up" title={progressStrings.hintTitle} {...hint} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: 0 } });

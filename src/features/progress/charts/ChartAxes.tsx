@@ -39,7 +39,7 @@ export const ChartAxes = memo(function ChartAxes({ chart, layout }: ChartAxesPro
           key={dayNumber}
           label={label}
           style={{
-            top: PLOT_HEIGHT,
+            top: PLOT_HEIGHT + SPACING.xs,
             left: layout.dayScale(dayNumber) - LABEL_BOX_WIDTH / 2,
             width: LABEL_BOX_WIDTH,
             textAlign: 'center',

@@ -12,6 +12,9 @@ import type { ChartModel } from './chartModel';
 import { LineChart } from './LineChart';
 import { getLineStyles, type ChartColor, type LineKind } from './lineStyles';
 
+/** Hundreds of overlapping strokes look stronger than one. */
+const DENSE_SWATCH = { strokeWidth: 4 };
+
 interface LegendEntry {
   kind: LineKind;
   label: string;
@@ -54,7 +57,7 @@ export function ChartCard({
         {entries.map(({ kind, label, value }) => (
           <View key={kind} style={styles.entry}>
             <Svg width={14} height={4}>
-              <Path d="M1.5,2H12.5" {...lineStyles[kind]} />
+              <Path d="M1.5,2H12.5" {...lineStyles[kind]} {...(kind === 'dense' && DENSE_SWATCH)} />
             </Svg>
             <Text variant="caption" color="textSecondary">
               {label}

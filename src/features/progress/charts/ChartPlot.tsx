@@ -5,6 +5,7 @@ import { useTheme } from '@/components/theme/theme';
 
 import { PLOT_HEIGHT, type ChartLayout } from './chartLayout';
 import type { ChartModel } from './chartModel';
+import type { ChartPoint } from './chartSeries';
 import { getLineStyles, type ChartColor } from './lineStyles';
 
 interface ChartPlotProps {
@@ -23,6 +24,16 @@ export const ChartPlot = memo(function ChartPlot({
   const gradientId = useId();
   const lineStyles = getLineStyles(colors, color);
   const { width, dayScale, valueScale } = layout;
+  const renderMarkers = (points: ChartPoint[], radius: number, fill: string): ReactElement[] =>
+    points.map(({ dayNumber, value }) => (
+      <Circle
+        key={dayNumber}
+        cx={dayScale(dayNumber)}
+        cy={valueScale(value)}
+        r={radius}
+        fill={fill}
+      />
+    ));
   return (
     <Svg width={width} height={PLOT_HEIGHT} pointerEvents="none">
       <Defs>
@@ -45,16 +56,9 @@ export const ChartPlot = memo(function ChartPlot({
       )}
       <Path d={layout.gapPath} {...lineStyles.gap} />
       <Path d={layout.secondaryPath} {...lineStyles.secondary} />
+      {renderMarkers(layout.secondaryMarkers, 2, colors.textSecondary)}
       <Path d={layout.linePath} {...lineStyles.main} />
-      {layout.markers.map(({ dayNumber, value }) => (
-        <Circle
-          key={dayNumber}
-          cx={dayScale(dayNumber)}
-          cy={valueScale(value)}
-          r={3}
-          fill={colors[color]}
-        />
-      ))}
+      {renderMarkers(layout.markers, 3, colors[color])}
     </Svg>
   );
 });

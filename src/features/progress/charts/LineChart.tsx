@@ -50,9 +50,9 @@ export function LineChart({
     <ReadoutArea
       summary={chart.summary}
       readout={readout}
-      height={PLOT_HEIGHT + AXIS_LABEL_HEIGHT * fontScale}
+      height={PLOT_HEIGHT + SPACING.xs + AXIS_LABEL_HEIGHT * fontScale}
       onTouch={({ x }) =>
-        onSelect(findNearestIndex(chart.points, layout.dayScale.invert(x - plotLeft)))
+        onSelect(findNearestIndex(chart.points, layout.inverseDayScale(x - plotLeft)))
       }
       onStep={(step) =>
         onSelect(clampToLimit(selectedIndex + step, { min: 0, max: chart.points.length - 1 }))

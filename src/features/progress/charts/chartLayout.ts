@@ -1,11 +1,9 @@
-import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { area, line } from 'd3-shape';
-
 import { getElement } from '@/domain/arrays';
 import { getDayNumber } from '@/domain/localDate';
 
 import type { ChartModel } from './chartModel';
-import { getTrend, splitAtGaps, type ChartPoint } from './chartSeries';
+import { countPoints, getTrend, splitAtGaps, type ChartPoint } from './chartSeries';
+import { createLinearScale, type Scale } from './linearScale';
 
 export const PLOT_HEIGHT = 140;
 
@@ -18,8 +16,12 @@ const MAX_MARKER_COUNT = 14;
 /** Coordinates and SVG path data. */
 export interface ChartLayout {
   width: number;
-  dayScale: ScaleLinear<number, number>;
-  valueScale: ScaleLinear<number, number>;
+  /** From a day number to x. */
+  dayScale: Scale;
+  /** From x to a day number. */
+  inverseDayScale: Scale;
+  /** From a value to y. */
+  valueScale: Scale;
   linePath: string;
   areaPath: string;
   secondaryPath: string;
@@ -28,6 +30,7 @@ export interface ChartLayout {
   /** Joins the two sides of each long gap. */
   gapPath: string;
   markers: ChartPoint[];
+  secondaryMarkers: ChartPoint[];
 }
 
 function getGaps(segments: readonly ChartPoint[][]): ChartPoint[][] {
@@ -37,21 +40,42 @@ function getGaps(segments: readonly ChartPoint[][]): ChartPoint[][] {
   });
 }
 
+/** Every point of a short series. Otherwise the isolated ones, which no line shows. */
+function getMarkers(segments: readonly ChartPoint[][]): ChartPoint[] {
+  const isShort = countPoints(segments) <= MAX_MARKER_COUNT;
+  return segments.filter((segment) => isShort || segment.length === 1).flat();
+}
+
+/** Rounds to tenths of a point, which keeps the path of thousands of days short. */
+function formatPosition(x: number, y: number): string {
+  return `${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`;
+}
+
+/** The outline of the area between `segment` and the bottom of the value axis. */
+function closeSegment(segment: readonly ChartPoint[], bottomValue: number): ChartPoint[] {
+  return [
+    { ...getElement(segment, 0), value: bottomValue },
+    ...segment,
+    { ...getElement(segment, segment.length - 1), value: bottomValue },
+  ];
+}
+
 export function layOutChart(chart: ChartModel, width: number): ChartLayout {
   const { interval, valueTicks, points, isDense } = chart;
-  const firstDayNumber = getDayNumber(interval.firstDate);
-  const lastDayNumber = getDayNumber(interval.lastDate);
-  const axisDayCount = lastDayNumber - firstDayNumber + 1;
-  const dayScale = scaleLinear([firstDayNumber, lastDayNumber], [PLOT_INSET, width - PLOT_INSET]);
-  const valueScale = scaleLinear(
-    [getElement(valueTicks, 0).value, getElement(valueTicks, valueTicks.length - 1).value],
+  const dayExtent = [getDayNumber(interval.firstDate), getDayNumber(interval.lastDate)] as const;
+  const xExtent = [PLOT_INSET, width - PLOT_INSET] as const;
+  const axisDayCount = dayExtent[1] - dayExtent[0] + 1;
+  const bottomValue = getElement(valueTicks, 0).value;
+  const topValue = getElement(valueTicks, valueTicks.length - 1).value;
+  const dayScale = createLinearScale(dayExtent, xExtent);
+  const valueScale = createLinearScale(
+    [bottomValue, topValue],
     [PLOT_HEIGHT - PLOT_INSET, PLOT_INSET],
   );
-  const getX = (point: ChartPoint): number => dayScale(point.dayNumber);
-  const getY = (point: ChartPoint): number => valueScale(point.value);
-  const drawLine = line(getX, getY).digits(1);
-  const drawArea = area(getX, PLOT_HEIGHT - PLOT_INSET, getY).digits(1);
-  const drawLines = (segments: ChartPoint[][]): string => segments.map(drawLine).join('');
+  const formatPoint = ({ dayNumber, value }: ChartPoint): string =>
+    formatPosition(dayScale(dayNumber), valueScale(value));
+  const drawLines = (segments: ChartPoint[][]): string =>
+    segments.map((segment) => `M${segment.map(formatPoint).join('L')}`).join('');
 
   const dailySegments = splitAtGaps(points, axisDayCount);
   const segments = isDense ? getTrend(dailySegments) : dailySegments;
@@ -59,15 +83,14 @@ export function layOutChart(chart: ChartModel, width: number): ChartLayout {
   return {
     width,
     dayScale,
+    inverseDayScale: createLinearScale(xExtent, dayExtent),
     valueScale,
     linePath: drawLines(segments),
-    areaPath: segments.map(drawArea).join(''),
+    areaPath: drawLines(segments.map((segment) => closeSegment(segment, bottomValue))),
     secondaryPath: drawLines(isDense ? getTrend(secondarySegments) : secondarySegments),
     densePath: isDense ? drawLines(dailySegments) : '',
     gapPath: drawLines(getGaps(segments)),
-    markers:
-      points.length <= MAX_MARKER_COUNT
-        ? points
-        : segments.filter((segment) => segment.length === 1).flat(),
+    markers: getMarkers(dailySegments),
+    secondaryMarkers: getMarkers(secondarySegments),
   };
 }

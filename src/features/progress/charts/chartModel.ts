@@ -25,6 +25,7 @@ export const RAISE_PERCENT = RAISE_THRESHOLD * 100;
 
 const MAX_SPARSE_DAY_COUNT = 90;
 const MAX_LEVEL_TICK_COUNT = 7;
+const FULL_SCALE_LEVEL_TICKS = [LIMITS.n.min, 3, 6, 9, LIMITS.n.max];
 
 function summarizePoints(points: readonly ChartPoint[]): ChartSummary {
   return {
@@ -35,15 +36,13 @@ function summarizePoints(points: readonly ChartPoint[]): ChartSummary {
   };
 }
 
-/** Whole levels, from one below `lowestN` to one above `highestN`, in steps of 1 or 2. */
+/** Whole levels, from one below `lowestN` to one above `highestN`, or the full scale. */
 export function getLevelTicks(lowestN: number, highestN: number): number[] {
   const bottom = clampToLimit(Math.ceil(lowestN) - 1, LIMITS.n);
   const top = clampToLimit(highestN + 1, LIMITS.n);
-  if (top - bottom < MAX_LEVEL_TICK_COUNT) {
-    return createRange(top - bottom + 1).map((index) => bottom + index);
-  }
-  const evenBottom = bottom - (bottom % 2);
-  return createRange(Math.ceil((top - evenBottom) / 2) + 1).map((index) => evenBottom + 2 * index);
+  const tickCount = top - bottom + 1;
+  if (tickCount > MAX_LEVEL_TICK_COUNT) return FULL_SCALE_LEVEL_TICKS;
+  return createRange(tickCount).map((index) => bottom + index);
 }
 
 /** `days` is ascending and not empty. */

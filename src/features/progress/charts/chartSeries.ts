@@ -41,10 +41,13 @@ export function getMovingAverage(points: readonly ChartPoint[], radius: number):
   });
 }
 
+export function countPoints(segments: readonly ChartPoint[][]): number {
+  return segments.reduce((total, segment) => total + segment.length, 0);
+}
+
 /** Smooths each segment, to about `TREND_POINT_COUNT` points in all. */
 export function getTrend(segments: readonly ChartPoint[][]): ChartPoint[][] {
-  const pointCount = segments.reduce((total, segment) => total + segment.length, 0);
-  const radius = Math.ceil(pointCount / TREND_POINT_COUNT);
+  const radius = Math.ceil(countPoints(segments) / TREND_POINT_COUNT);
   return segments.map((segment) => getMovingAverage(segment, radius));
 }
 
