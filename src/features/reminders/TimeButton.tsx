@@ -42,7 +42,7 @@ export function TimeButton({ time, isMuted, onChange }: TimeButtonProps): ReactE
         }
         style={styles.button}
       >
-        <Text variant="display" color={isMuted ? 'textSecondary' : 'text'} style={styles.time}>
+        <Text variant="display" color={isMuted ? 'textSecondary' : 'text'} numberOfLines={1} adjustsFontSizeToFit style={styles.time}>
           {formattedTime}
         </Text>
         <Text variant="caption" color="textSecondary">

@@ -1,0 +1,25 @@
+import { expect, test } from '@playwright/test';
+
+test('keeps a dragged volume after a reload', async ({ page }) => {
+  await page.goto('/settings?sessions=0');
+  const slider = page.getByRole('slider', { name: 'Volume' });
+
+  await slider.dragTo(page.getByText('Volume', { exact: true }));
+  await expect(page.getByText('Muted')).toBeVisible();
+  // Home's query runs after the queued saves.
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByText('No sessions yet').waitFor();
+  await page.goto('/settings');
+
+  await expect(page.getByText('Muted')).toBeVisible();
+});
+
+test('opens Welcome after deleting all data', async ({ page }) => {
+  await page.goto('/settings?sessions=50');
+  page.once('dialog', (dialog) => dialog.accept());
+
+  await page.getByRole('button', { name: 'Delete all data' }).click();
+
+  await expect(page.getByText('All data deleted.')).toBeVisible();
+  await expect(page).toHaveURL(/\/welcome/);
+});
