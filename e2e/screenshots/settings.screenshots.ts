@@ -29,11 +29,11 @@ test('reminders', async ({ page }) => {
   await captureScreen(page, 'reminders-time');
 });
 
-  test('reminders denied', async ({ page }) => {
-    await page.goto('/settings/reminders?sessions=0&notifications=denied');
-    await enableReminder(page);
-    for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
-    await captureScreen(page, 'reminders-denied');
+test('reminders denied', async ({ page }) => {
+  await page.goto('/settings/reminders?sessions=0&notifications=denied');
+  await enableReminder(page);
+  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
+  await captureScreen(page, 'reminders-denied');
 });
 
 test('about', async ({ page }) => {

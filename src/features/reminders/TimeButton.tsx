@@ -42,7 +42,13 @@ export function TimeButton({ time, isMuted, onChange }: TimeButtonProps): ReactE
         }
         style={styles.button}
       >
-        <Text variant="display" color={isMuted ? 'textSecondary' : 'text'} numberOfLines={1} adjustsFontSizeToFit style={styles.time}>
+        <Text
+          variant="display"
+          color={isMuted ? 'textSecondary' : 'text'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.time}
+        >
           {formattedTime}
         </Text>
         <Text variant="caption" color="textSecondary">
