@@ -97,7 +97,7 @@ export async function playSession(
   const n = options.n ?? parseInt(await heading.last().innerText());
   const choosePresses = createScriptedPlayer({ ...options, n });
   const client = await page.context().newCDPSession(page);
-  const trials: (RecordedTrial & { fingerCount: number })[] = [];
+  const trials: (RecordedTrial & { pressCount: number })[] = [];
 
   while (trials.length !== options.maxTrialCount) {
     const trial = await waitForTrial(page, trials.length);
@@ -116,7 +116,7 @@ export async function playSession(
     } else if (labels.length > 0) {
       await touchTogether(page, client, labels);
     }
-    trials.push({ ...trial, fingerCount: labels.length });
+    trials.push({ ...trial, pressCount: labels.length });
   }
   return trials;
 }

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
-
 import { createKeyboard, type Keyboard, type KeyListenerProps } from '@/services/keyboard/keyboard';
+import { useEffect } from 'react';
 
 function KeyListener({ onKeyPress }: KeyListenerProps): null {
   useEffect(() => {

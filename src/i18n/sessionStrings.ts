@@ -1,6 +1,6 @@
 import type { PauseReason } from '@/domain/sessionMachine';
 
-const PAUSE_LIMIT = 'Resume within 5 minutes to keep going.';
+const PAUSE_LIMIT = 'You have 5 minutes to resume.';
 
 export const sessionStrings = {
   pause: 'Pause',
@@ -27,7 +27,7 @@ export const sessionStrings = {
   keypad: { minus: 'Minus', delete: 'Delete' },
   lastAnswer: { hit: 'Last answer right', miss: 'Last answer missed' },
 
-  feedback: { pressed: 'Pressed', hit: 'Hit', falseAlarm: 'False alarm', miss: 'Missed' },
+  feedback: { pressed: 'Pressed', hit: 'Hit', falseAlarm: 'False alarm' },
 
   paused: {
     user: { title: 'Paused', message: PAUSE_LIMIT },

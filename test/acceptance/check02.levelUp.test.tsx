@@ -10,7 +10,7 @@ test('acceptance check 2: 100% in both streams at 2-back raises the profile to 3
   const trialCount = await playSession(services);
 
   expect(trialCount).toBe(22);
-  expect(screen).toHavePathname('/results');
+  expect(screen.getByText('Level up +1')).toBeOnTheScreen();
   await restartApp(services);
   expect(screen.getByRole('heading', { name: '3-back' })).toBeOnTheScreen();
 });

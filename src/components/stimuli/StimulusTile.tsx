@@ -53,7 +53,7 @@ export function StimulusTile({
       {hasImage && (
         <Ionicons
           name={getElement(IMAGE_ICONS, imageIndex)}
-          size={size * (shape ? 0.36 : 0.6)}
+          size={size * (shape?.imageRatio ?? 0.64)}
           color={tileColors.content}
           style={shape && { top: ((shape.centerY - 50) / 100) * size }}
         />

@@ -63,10 +63,11 @@ export const MatchButton = memo(function MatchButton({
   return (
     <ResponseButton
       label={name}
-      // A spoken "Missed" would talk over the next clip.
+      // A spoken miss would talk over the next clip.
       status={feedback && feedback !== 'miss' ? sessionStrings.feedback[feedback] : undefined}
       tone={feedbackStyle?.tone}
       isDisabled={isDisabled}
+      isLarge={!isCompact}
       onTouchDown={respond}
     >
       <View style={[styles.icons, !isCompact && styles.largeIcons]}>
@@ -83,7 +84,7 @@ export const MatchButton = memo(function MatchButton({
         maxFontSizeMultiplier={isCompact ? 1.3 : 2}
         style={styles.name}
       >
-        {feedback === 'miss' ? sessionStrings.feedback.miss : name}
+        {name}
       </Text>
       {hasKeyHint && (
         <Text variant="badge" color="textSecondary" allowFontScaling={false} style={styles.keyHint}>

@@ -16,6 +16,7 @@ interface ResponseButtonProps {
   status?: string;
   tone?: Tone;
   isDisabled: boolean;
+  isLarge?: boolean;
   onTouchDown: () => void;
   children: ReactNode;
 }
@@ -29,6 +30,7 @@ export function ResponseButton({
   status,
   tone,
   isDisabled,
+  isLarge = false,
   onTouchDown,
   children,
 }: ResponseButtonProps): ReactElement {
@@ -62,6 +64,7 @@ export function ResponseButton({
           style={[
             styles.surface,
             {
+              borderRadius: isLarge ? RADIUS.card : RADIUS.control,
               backgroundColor: tone ? colors[TONES[tone].tint] : idleColor,
               borderColor: tone ? colors[TONES[tone].content] : SESSION_COLORS.border,
               transitionProperty: ['backgroundColor', 'borderColor'],
@@ -78,5 +81,5 @@ export function ResponseButton({
 const styles = StyleSheet.create({
   button: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.4 },
-  surface: { position: 'absolute', inset: 0, borderWidth: 1.5, borderRadius: RADIUS.card - 2 },
+  surface: { position: 'absolute', inset: 0, borderWidth: 1.5 },
 });

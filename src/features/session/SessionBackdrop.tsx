@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/components/theme/metrics';
 import { SESSION_COLORS } from '@/components/theme/palette';
 import { ColorSchemeContext } from '@/components/theme/theme';
+import { useBottomInset } from '@/components/useBottomInset';
 
 const MAX_PORTRAIT_WIDTH = 752;
 
@@ -16,7 +17,7 @@ export function SessionBackdrop({ children }: PropsWithChildren): ReactElement {
   const { width, height } = useWindowDimensions();
   const safeArea = {
     paddingTop: insets.top + SPACING.sm,
-    paddingBottom: Math.max(insets.bottom, SPACING.sm) + SPACING.sm,
+    paddingBottom: useBottomInset(),
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };

@@ -1,8 +1,44 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/components/theme/metrics';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
+import { useScreenNavigation } from '@/components/useScreenNavigation';
+import { commonStrings } from '@/i18n/commonStrings';
+import { tutorialStrings } from '@/i18n/tutorialStrings';
 
+import { SkipButton } from './SkipButton';
+import { useCreateDefaultProfile } from './useCreateDefaultProfile';
+import { WelcomeExample } from './WelcomeExample';
+
+/** Exists only without a profile, so the navigator opens Home as soon as Skip has stored one. */
 export function WelcomeScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Welcome" exit="close" />}>{null}</Screen>;
+  const { openScreen } = useScreenNavigation();
+  const createDefaultProfile = useCreateDefaultProfile();
+  const isShortWindow = useIsShortWindow();
+  return (
+    <Screen
+      header={<SkipButton onPress={createDefaultProfile} />}
+      footer={<Button label={tutorialStrings.showMe} onPress={() => openScreen('/tutorial')} />}
+    >
+      <WelcomeExample />
+      <View style={[styles.texts, !isShortWindow && styles.spacedTexts]}>
+        <Text role="heading" variant={isShortWindow ? 'subtitle' : 'title'}>
+          {tutorialStrings.welcomeTitle}
+        </Text>
+        <Text color="textSecondary">{tutorialStrings.welcomeMessage}</Text>
+      </View>
+      <Text variant="caption" color="textSecondary" align="center">
+        {commonStrings.disclaimer}
+      </Text>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  texts: { flexGrow: 1, gap: SPACING.sm },
+  spacedTexts: { marginTop: SPACING.xl },
+});
