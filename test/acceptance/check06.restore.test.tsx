@@ -3,7 +3,9 @@ import { pressControl, renderApp } from '@test/renderApp';
 import { screen } from 'expo-router/testing-library';
 
 test('acceptance check 6: Restore on a fresh install unlocks the workshop modes', async () => {
-  await renderApp({ services: { billing: createFakeBilling({ purchaseState: 'restorable' }) } });
+  const billing = createFakeBilling({ purchaseState: 'restorable' });
+  await renderApp({ profiles: [], services: { billing } });
+  await pressControl('Skip');
   await pressControl('Modes');
   await pressControl(/^Quad,.*Premium$/);
 
