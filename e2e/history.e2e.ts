@@ -13,6 +13,14 @@ async function scrollList(page: Page, distance: number) {
   }
 }
 
+/** Clicks by coordinates, because a locator's click may scroll, and recycled rows are unordered. */
+async function clickRowNear(page: Page, y: number) {
+  const centers = await getSessionRows(page).evaluateAll((rows) =>
+    rows.map((row) => row.getBoundingClientRect()).map(({ top, height }) => top + height / 2),
+  );
+  await page.mouse.click(200, Math.min(...centers.filter((center) => center >= y)));
+}
+
 test('a swipe reveals Delete, which removes the session', async ({ page }) => {
   await page.goto('/history?sessions=1');
   await getSessionRows(page).waitFor();
@@ -35,7 +43,7 @@ test('the list keeps its position on a later page after a deletion', async ({ pa
   await expect.poll(getScrollOffset).toBe(SCROLL_DISTANCE);
   page.once('dialog', (dialog) => dialog.accept());
 
-  await page.mouse.click(200, 500);
+  await clickRowNear(page, 500);
   await page.getByRole('button', { name: 'Delete session' }).click();
   await page.getByText('Session deleted').waitFor();
   await page.getByText('Session deleted').waitFor({ state: 'hidden' });

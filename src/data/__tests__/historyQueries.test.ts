@@ -7,7 +7,7 @@ import {
   PROFILE_ID,
 } from '@test/builders';
 import { storeData } from '@test/storedData';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { SessionRecord } from '@/domain/session';
 import type { SqlExecutor } from '@/services/sql/sqlConnection';

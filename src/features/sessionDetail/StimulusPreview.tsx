@@ -66,5 +66,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: PREVIEW_SIZE * TILE_RADIUS_RATIO,
   },
-  text: { minWidth: SPACING.lg },
+  text: { minWidth: SPACING.lg, lineHeight: PREVIEW_SIZE },
 }));

@@ -6,6 +6,7 @@ import { SPACING } from '@/components/theme/metrics';
 import { joinDetails } from '@/i18n/format';
 import { sessionDetailStrings } from '@/i18n/sessionDetailStrings';
 
+import { preventLineBreaks } from './preventLineBreaks';
 import type { Metric, StreamMetrics } from './streamMetrics';
 
 const { metrics: METRIC_NAMES, noValue, noValueLabel } = sessionDetailStrings;
@@ -54,7 +55,7 @@ export function StreamTable({ streams }: StreamsProps): ReactElement {
         {streams.map(({ streamName }) => (
           <Text
             key={streamName}
-            variant="smallLabel"
+            variant="caption"
             weight="semibold"
             color="primary"
             align="right"
@@ -74,7 +75,7 @@ export function StreamTable({ streams }: StreamsProps): ReactElement {
 /** "Hits 5 · Misses 1 · …", with lines that break only between metrics. */
 function formatMetricList({ values }: StreamMetrics): string {
   const parts = METRICS.filter((metric) => metric !== 'score' && values[metric] !== null).map(
-    (metric) => `${METRIC_NAMES[metric]} ${values[metric]}`.replaceAll(' ', '\u00A0'),
+    (metric) => preventLineBreaks(`${METRIC_NAMES[metric]} ${values[metric]}`),
   );
   return joinDetails(...parts);
 }

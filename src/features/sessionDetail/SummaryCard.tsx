@@ -17,8 +17,9 @@ import { useToday } from '@/state/contexts';
 import { useProfiles } from '@/state/selectors';
 import { useLocaleSettings } from '@/state/useLocaleSettings';
 
-import { listSessionSettings } from './sessionSettings';
 import { getDetailHeadings } from './detailHeadings';
+import { preventLineBreaks } from './preventLineBreaks';
+import { listSessionSettings } from './sessionSettings';
 import { buildStreamMetrics } from './streamMetrics';
 import { StreamList, StreamTable } from './StreamStatistics';
 import { TermsSheet } from './TermsSheet';
@@ -44,7 +45,7 @@ function Overview({ record }: { record: SessionRecord }): ReactElement {
     profiles.length > 1 && profileName,
     formatSessionStart(session, useToday(), useLocaleSettings()),
     formatCount(session.trials, 'trial'),
-    formatDuration(session.durationMs),
+    preventLineBreaks(formatDuration(session.durationMs)),
     session.source === 'imported' && sessionDetailStrings.imported,
   );
   return (

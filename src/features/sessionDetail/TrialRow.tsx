@@ -39,7 +39,7 @@ function TrialCell({ cell, gridSize, layout }: TrialCellProps): ReactElement {
           {cell.streamName}
         </Text>
       )}
-      <View style={styles.stimulus}>
+      <View style={layout.isStacked ? styles.stacked : styles.inline}>
         <StimulusPreview cell={cell} gridSize={gridSize} />
         {badge && <Badge {...badge} />}
       </View>
@@ -110,7 +110,12 @@ export function TrialHeaderRow({ streamNames, layout }: TrialHeaderRowProps): Re
       </Text>
       <View style={[styles.content, styles.cells]}>
         {streamNames.map((name) => (
-          <Text key={name} variant="caption" color="textSecondary" style={getColumnStyle(layout)}>
+          <Text
+            key={name}
+            variant="caption"
+            color="textSecondary"
+            style={[getColumnStyle(layout), styles.streamName]}
+          >
             {name}
           </Text>
         ))}
@@ -130,13 +135,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, rowGap: 6 },
   cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
   cell: { gap: 2 },
-  stimulus: {
-    minHeight: PREVIEW_SIZE,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
-  },
+  streamName: { paddingRight: 10 },
+  stacked: { alignItems: 'flex-start', gap: SPACING.xs },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
 });

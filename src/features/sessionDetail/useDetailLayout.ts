@@ -2,8 +2,9 @@ import { useWindowDimensions } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/components/theme/metrics';
 
-/** Widths at the default text size. A log column fits the widest badge. */
+/** Widths at the default text size. A log column fits the widest badge, below or beside a mini grid. */
 const MIN_LOG_COLUMN_WIDTH = 70;
+const MIN_INLINE_BADGE_COLUMN_WIDTH = 110;
 const TRIAL_NUMBER_WIDTH = 30;
 const METRIC_NAME_WIDTH = 94;
 const MIN_METRIC_COLUMN_WIDTH = 76;
@@ -14,6 +15,8 @@ const HORIZONTAL_PADDING = 4 * SPACING.lg;
 export interface LogLayout {
   trialNumberWidth: number;
   columnCount: number;
+  /** Whether a badge goes below its stimulus and not beside it. */
+  isStacked: boolean;
   /** Each stream has a column of its own. Otherwise a trial's cells wrap, and name their streams. */
   isTable: boolean;
 }
@@ -29,12 +32,15 @@ export function useDetailLayout(streamCount: number): DetailLayout {
   // Badges and icons do not shrink with small text.
   const scale = Math.max(1, fontScale);
   const unscaledWidth = (Math.min(width, MAX_CONTENT_WIDTH) - HORIZONTAL_PADDING) / scale;
-  const fittingCount = Math.floor((unscaledWidth - TRIAL_NUMBER_WIDTH) / MIN_LOG_COLUMN_WIDTH);
+  const cellsWidth = unscaledWidth - TRIAL_NUMBER_WIDTH;
+  const fittingCount = Math.floor(cellsWidth / MIN_LOG_COLUMN_WIDTH);
   const lineCount = Math.ceil(streamCount / Math.max(1, fittingCount));
+  const columnCount = Math.ceil(streamCount / lineCount);
   return {
     logLayout: {
       trialNumberWidth: TRIAL_NUMBER_WIDTH * scale,
-      columnCount: Math.ceil(streamCount / lineCount),
+      columnCount,
+      isStacked: cellsWidth / columnCount < MIN_INLINE_BADGE_COLUMN_WIDTH,
       isTable: lineCount === 1,
     },
     hasStatisticsTable: METRIC_NAME_WIDTH + streamCount * MIN_METRIC_COLUMN_WIDTH <= unscaledWidth,
