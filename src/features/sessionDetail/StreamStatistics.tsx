@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   table: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   name: { flex: 5 },
-  value: { flex: 4 },
+  value: { flex: 4, paddingLeft: 6 },
   list: { gap: SPACING.md },
   listItem: { gap: 2 },
 });
