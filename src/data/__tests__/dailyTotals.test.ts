@@ -7,7 +7,7 @@ import {
   PROFILE_ID,
 } from '@test/builders';
 import { storeData } from '@test/storedData';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getOverallPercent } from '@/domain/scoring';
 import type { Session } from '@/domain/session';

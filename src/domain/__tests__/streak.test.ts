@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getLocalDate, shiftLocalDate } from '../localDate';
 import { getCurrentStreak, getLongestStreak } from '../streak';

@@ -8,7 +8,7 @@ import { formatLocalDate } from '@/i18n/format';
 export const DAYS_PER_WEEK = 7;
 
 /** The lowest session count of each shade. */
-export const SHADE_THRESHOLDS = [0, 1, 3, 6, 10] as const;
+const SHADE_THRESHOLDS = [0, 1, 3, 6, 10] as const;
 
 /** A month's label is about this many columns wide. */
 const LABEL_WEEK_COUNT = 2;
