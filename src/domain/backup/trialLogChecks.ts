@@ -27,13 +27,14 @@ function hasValidStimuli({ modeId, trials, settings, trialLog }: SessionFields):
   });
 }
 
-/** A late timer can stretch a trial beyond `intervalMs`, so the limit is the session's duration. */
-function hasValidResponses({ modeId, n, trials, durationMs, trialLog }: SessionFields): boolean {
+/** A late timer can stretch a trial by up to one interval. A longer stall pauses the session. */
+function hasValidResponses({ modeId, n, trials, settings, trialLog }: SessionFields): boolean {
+  const maxMs = 2 * settings.intervalMs;
   return getMode(modeId).streams.every((stream) =>
     isColumn(
       trialLog.responseMs[stream],
       trials,
-      (value, index) => value === null || (index >= n && isIntegerBetween(value, 0, durationMs)),
+      (value, index) => value === null || (index >= n && isIntegerBetween(value, 0, maxMs)),
     ),
   );
 }

@@ -138,7 +138,7 @@ describe('a backup with a bad field', () => {
     ['a target that the stimuli do not give', 0, 'targets.position.0', 6],
     ['a response in an unscored trial', 0, 'responseMs.position.1', 500],
     ['a negative response time', 0, 'responseMs.position.4', -1],
-    ['a response after the session', 0, 'responseMs.position.4', 66_001],
+    ['a response later than two intervals', 0, 'responseMs.position.4', 6001],
     ['no answers in an arithmetic mode', ARITHMETIC_INDEX, 'answers', undefined],
     ['a fractional answer', ARITHMETIC_INDEX, 'answers.2', 1.5],
     ['an answer without a response time', ARITHMETIC_INDEX, 'answers.11', 3],
