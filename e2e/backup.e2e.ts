@@ -10,7 +10,7 @@ test('a history of every mode moves to another device unchanged', async ({ page,
   const otherDevice = await browser.newPage();
   await otherDevice.goto('/settings/backup?premium=1&sessions=0&seed=2');
   await chooseFile(otherDevice, exportedBytes);
-  await otherDevice.getByRole('button', { name: 'Merge' }).click();
+  await otherDevice.getByRole('button', { name: 'Merge', exact: true }).click();
   await expect(otherDevice.getByText('Added 1 profile and 250 sessions.')).toBeVisible();
 
   const { sessions } = JSON.parse(exportedBytes.toString());

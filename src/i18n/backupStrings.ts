@@ -9,6 +9,15 @@ function formatSessionCount(sessionCount: number): string {
   return sessionCount === 0 ? 'No sessions yet' : formatCount(sessionCount, 'session');
 }
 
+/** The sheet's header does not scroll, so a long file name must not fill it. */
+const MAX_FILE_NAME_LENGTH = 40;
+
+function shortenFileName(fileName: string): string {
+  const characters = [...fileName];
+  if (characters.length <= MAX_FILE_NAME_LENGTH) return fileName;
+  return `${characters.slice(0, MAX_FILE_NAME_LENGTH - 1).join('')}…`;
+}
+
 export const backupStrings = {
   title: 'Export and import',
   exportSection: 'Export',
@@ -24,7 +33,7 @@ export const backupStrings = {
   spreadsheet: 'Spreadsheet (CSV)',
   spreadsheetSummary: 'One row per trial and stream',
   chooseFile: 'Choose a file',
-  chooseFileSummary: 'See what’s in it before you merge',
+  chooseFileSummary: 'Preview it, then merge',
   note: 'Moving to a new device? Export all data here, then import the file there. The spreadsheet covers every profile, but can’t be imported.',
 
   stages: { export: 'Preparing your file', validate: 'Checking the file', merge: 'Merging' },
@@ -37,7 +46,7 @@ export const backupStrings = {
   },
   fileSummary(fileName: string, exportDate: LocalDate, today: LocalDate) {
     const pattern = exportDate.slice(0, 4) === today.slice(0, 4) ? 'd MMMM' : 'd MMMM yyyy';
-    return joinDetails(fileName, `exported ${formatLocalDate(exportDate, pattern)}`);
+    return joinDetails(shortenFileName(fileName), `exported ${formatLocalDate(exportDate, pattern)}`);
   },
   newProfiles: (count: number) => (count === 1 ? 'New profile' : 'New profiles'),
   newSessions: (count: number) => (count === 1 ? 'New session' : 'New sessions'),
@@ -50,7 +59,7 @@ export const backupStrings = {
   nothingNew: 'Everything in this file is already on this device.',
   profileLimitTitle: `The limit is ${MAX_PROFILE_COUNT} profiles`,
   profileLimitMessage: (localCount: number, newCount: number) =>
-    `You have ${localCount} and this file adds ${formatInteger(newCount)}. Delete a profile you don’t need, or import a file with fewer.`,
+    `You have ${localCount} and this file adds ${formatInteger(newCount)}. Delete a profile you don’t need, or export and import them one at a time.`,
   merge: 'Merge',
   ok: 'OK',
   merged(profileCount: number, sessionCount: number) {

@@ -9,7 +9,7 @@ import type { ImportPlan } from '@/domain/backup/importPlan';
 import { describeBackupProblem } from '@/i18n/backupProblemStrings';
 import { backupStrings } from '@/i18n/backupStrings';
 import { useAppStores, useServices } from '@/state/contexts';
-import { useIsPremium } from '@/state/selectors';
+import { useActiveProfile, useIsPremium } from '@/state/selectors';
 import { useWriteAction } from '@/state/useWriteAction';
 
 import { mergeBackup, previewImport } from './mergeBackup';
@@ -51,13 +51,14 @@ function getImportFailure(error: unknown): Failure {
 
 export function useBackupActions(): BackupActions {
   const { clock, fileTransfer } = useServices();
-  const { database, dataStore, toastStore } = useAppStores();
+  const { database, dataStore, preferencesStore, toastStore } = useAppStores();
   const { openScreen } = useScreenNavigation();
   const { runWrite } = useWriteAction();
   const { activity, runTask, cancelTask } = useBackupTask();
   const [failure, setFailure] = useState<Failure | null>(null);
   const [preview, setPreview] = useState<ImportPreview | null>(null);
   const [isSplitRequired, setIsSplitRequired] = useState(false);
+  const { id: activeProfileId } = useActiveProfile();
   const isLocked = !canAccess({ kind: 'backup' }, useIsPremium());
 
   /** Runs one action at a time. An error that `action` does not handle shows a toast. */
@@ -103,6 +104,8 @@ export function useBackupActions(): BackupActions {
 
   /** Reports with a toast, which also reaches a user who has left the screen. */
   async function mergeAndReport(backup: Backup): Promise<void> {
+    // Until one is stored, the oldest profile is active, and the file can add an older one.
+    await preferencesStore.getState().updatePreferences({ activeProfileId });
     const { newProfiles, newSessions } = await runTask('merge', (onProgress) =>
       dataStore.getState().commitChange((sql) => mergeBackup(sql, backup, onProgress)),
     );

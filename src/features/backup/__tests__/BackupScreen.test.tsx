@@ -1,6 +1,6 @@
-import { editFixture, FIXTURE_TEXT } from '@test/backupFiles';
-import { buildProfile, buildSessionResult, OTHER_PROFILE_ID } from '@test/builders';
-import { advanceTime, pressControl, renderApp } from '@test/renderApp';
+import { editFixture, FIXTURE_TEXT, setFixtureField } from '@test/backupFiles';
+import { buildProfile, buildSessionResult, OTHER_PROFILE_ID, PROFILE_ID } from '@test/builders';
+import { advanceTime, pressControl, renderApp, restartApp } from '@test/renderApp';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createRange } from '@/domain/arrays';
@@ -144,6 +144,12 @@ describe('import', () => {
     expect(screen.getByText('4 profiles · 12 sessions')).toBeOnTheScreen();
   });
 
+  it('keeps the active profile when the file adds an older one', async () => {
+    await renderPreview({ content: setFixtureField('profiles.1.createdAt', '2020-01-01T00:00:00Z') });
+    await pressControl('Merge');
+    expect(screen.getByText('Me · 1 session')).toBeOnTheScreen();
+  });
+
   it('finishes and reports a merge after the user has left the screen', async () => {
     const releaseSelect = holdNextSelect(await renderPreview());
     await pressControl('Merge');
@@ -179,5 +185,35 @@ describe('import', () => {
     jest.spyOn(fileTransfer, 'pickFile').mockRejectedValue(new Error('Injected copy failure'));
     await pressControl(/^Choose a file/);
     expect(screen.getByRole('alert', { name: 'Couldn’t open the file' })).toBeOnTheScreen();
+  });
+});
+
+describe('imported sessions at the limits of the accepted dates', () => {
+  async function importAndOpen(url) {
+    const content = editFixture(({ profiles, sessions }) => {
+      profiles[0].id = PROFILE_ID;
+      for (const session of sessions.slice(0, 3)) session.profileId = PROFILE_ID;
+      Object.assign(sessions[0], { startedAt: '1970-01-01T00:00:00Z', localDate: '1969-12-31' });
+      Object.assign(sessions[1], { startedAt: '2200-01-01T00:00:00Z', localDate: '2200-01-01' });
+    });
+    const services = await renderPreview({ content, sessions: [] });
+    await pressControl('Merge');
+    await restartApp(services, url);
+  }
+
+  it('open in History', async () => {
+    await importAndOpen('/history');
+    expect(screen.getByText(/31 December 1969/)).toBeOnTheScreen();
+  });
+
+  it('open in the detail', async () => {
+    await importAndOpen(`/history/${JSON.parse(FIXTURE_TEXT).sessions[0].id}`);
+    expect(screen.getByText(/Imported/)).toBeOnTheScreen();
+  });
+
+  it('open in Progress', async () => {
+    await importAndOpen('/progress');
+    await pressControl('Show all time');
+    expect(screen.getByLabelText(/^Chart of each day’s best level/)).toBeOnTheScreen();
   });
 });
