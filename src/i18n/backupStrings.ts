@@ -46,7 +46,10 @@ export const backupStrings = {
   },
   fileSummary(fileName: string, exportDate: LocalDate, today: LocalDate) {
     const pattern = exportDate.slice(0, 4) === today.slice(0, 4) ? 'd MMMM' : 'd MMMM yyyy';
-    return joinDetails(shortenFileName(fileName), `exported ${formatLocalDate(exportDate, pattern)}`);
+    return joinDetails(
+      shortenFileName(fileName),
+      `exported ${formatLocalDate(exportDate, pattern)}`,
+    );
   },
   newProfiles: (count: number) => (count === 1 ? 'New profile' : 'New profiles'),
   newSessions: (count: number) => (count === 1 ? 'New session' : 'New sessions'),

@@ -145,7 +145,9 @@ describe('import', () => {
   });
 
   it('keeps the active profile when the file adds an older one', async () => {
-    await renderPreview({ content: setFixtureField('profiles.1.createdAt', '2020-01-01T00:00:00Z') });
+    await renderPreview({
+      content: setFixtureField('profiles.1.createdAt', '2020-01-01T00:00:00Z'),
+    });
     await pressControl('Merge');
     expect(screen.getByText('Me · 1 session')).toBeOnTheScreen();
   });
