@@ -32,6 +32,23 @@ test('a swipe reveals Delete, which removes the session', async ({ page }) => {
   await expect(page.getByText('No sessions yet', { exact: true })).toBeVisible();
 });
 
+test('dragging a second row closes the first, and opens no session', async ({ page }) => {
+  await page.goto('/history?sessions=2');
+  const rows = getSessionRows(page);
+
+  for (const row of [rows.first(), rows.last()]) {
+    await row.dragTo(row, {
+      sourcePosition: { x: 280, y: 30 },
+      targetPosition: { x: 140, y: 30 },
+      steps: 8,
+    });
+  }
+
+  await expect
+    .poll(() => rows.evaluateAll((all) => all.map((row) => row.getBoundingClientRect().left < 0)))
+    .toEqual([false, true]);
+});
+
 test('the list keeps its position on a later page after a deletion', async ({ page }) => {
   await page.goto('/history?sessions=200');
   await getSessionRows(page).first().waitFor();

@@ -26,17 +26,26 @@ interface SwipeableSessionRowProps {
 }
 
 export function SwipeableSessionRow({
+  onPress,
   onDelete,
   onSwipeOpen,
   ...rowProps
 }: SwipeableSessionRowProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The row moves with the pointer, so the end of a swipe can also arrive as a press.
+  const isSwipedRef = useRef(false);
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
       childrenContainerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => {
+        isSwipedRef.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwipedRef.current = false;
+      }}
       onSwipeableWillOpen={() => onSwipeOpen(swipeableRef)}
       renderRightActions={() => (
         // A screen reader gets the row's own action instead.
@@ -49,6 +58,9 @@ export function SwipeableSessionRow({
       )}
     >
       <SessionRow
+        onPress={() => {
+          if (!isSwipedRef.current) onPress();
+        }}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === 'delete') onDelete();
