@@ -11,5 +11,5 @@ module.exports = {
   userInterfaceStyle,
   ios,
   platforms: ['ios', 'android', 'web'],
-  web: { bundler: 'metro', output: 'single', favicon: '../assets/icons/splash.png' },
+  web: { bundler: 'metro', output: 'single' },
 };

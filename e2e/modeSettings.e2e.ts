@@ -10,5 +10,7 @@ test('keeps the focused field and Save in view when the viewport shrinks', async
   await page.setViewportSize({ width: 320, height: 308 });
 
   await expect(field).toBeInViewport({ ratio: 1 });
-  await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeInViewport({
+    ratio: 1,
+  });
 });

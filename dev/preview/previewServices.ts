@@ -2,6 +2,8 @@ import { systemClock } from '@/services/clock/clock';
 import { createDeviceLifecycle } from '@/services/lifecycle/deviceLifecycle';
 import { getDeviceLocaleSettings } from '@/services/locale/deviceLocale';
 import { createDeviceSoundPlayer } from '@/services/sound/deviceSoundPlayer';
+import './preview.css';
+
 import { createFakeScheduler } from '@test/fakes/scheduler.fake';
 import { randomUUID } from 'expo-crypto';
 

@@ -91,5 +91,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   titles: { flex: 1, gap: 2 },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 }));

@@ -1,4 +1,5 @@
 import { compactDatabase, deleteUserData } from '@/data/userData';
+import { DEFAULT_PREFERENCES } from '@/domain/preferences';
 
 import type { AppStores } from './appStores';
 
@@ -13,7 +14,7 @@ export async function deleteAllData(stores: AppStores): Promise<DeletionOutcome>
   } catch {
     return 'failed';
   }
-  preferencesStore.getState().resetPreferences();
+  preferencesStore.getState().setPreferences(DEFAULT_PREFERENCES);
   sessionStore.setState(sessionStore.getInitialState());
 
   // The steps are independent, so the failure of one does not skip the others.

@@ -2,14 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/data/database';
 import { selectPreferences, upsertPreferences } from '@/data/preferencesRepository';
-import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/preferences';
+import type { Preferences } from '@/domain/preferences';
 
 interface PreferencesState {
   preferences: Preferences;
   /** Applies `changes` at once, so that controls do not lag. A failed save undoes them and rejects. */
   updatePreferences(changes: Partial<Preferences>): Promise<void>;
-  /** Returns to the defaults after the stored preferences were deleted. */
-  resetPreferences(): void;
+  /** Changes only the memory, for preferences that the caller's own transaction has stored. */
+  setPreferences(changes: Partial<Preferences>): void;
 }
 
 export type PreferencesStore = StoreApi<PreferencesState>;
@@ -20,7 +20,7 @@ export async function loadPreferencesStore(database: Database): Promise<Preferen
     preferences: initialPreferences,
 
     async updatePreferences(changes) {
-      set({ preferences: { ...get().preferences, ...changes } });
+      get().setPreferences(changes);
       try {
         await database.runTransaction((sql) => upsertPreferences(sql, changes));
       } catch (error) {
@@ -29,6 +29,6 @@ export async function loadPreferencesStore(database: Database): Promise<Preferen
       }
     },
 
-    resetPreferences: () => set({ preferences: DEFAULT_PREFERENCES }),
+    setPreferences: (changes) => set({ preferences: { ...get().preferences, ...changes } }),
   }));
 }

@@ -15,7 +15,7 @@ async function commitWithActiveProfile(
     await upsertPreferences(sql, { activeProfileId });
     return { activeProfileId };
   });
-  preferencesStore.setState(({ preferences }) => ({ preferences: { ...preferences, ...changes } }));
+  preferencesStore.getState().setPreferences(changes);
 }
 
 /** The new profile becomes the active one. */
