@@ -2,7 +2,7 @@ import { getElement } from '@/domain/arrays';
 import { getDayNumber } from '@/domain/localDate';
 
 import type { ChartModel } from './chartModel';
-import { countPoints, getTrend, splitAtGaps, type ChartPoint } from './chartSeries';
+import { countPoints, getTrend, keepExtremes, splitAtGaps, type ChartPoint } from './chartSeries';
 import { createLinearScale, type Scale } from './linearScale';
 
 export const PLOT_HEIGHT = 140;
@@ -25,7 +25,7 @@ export interface ChartLayout {
   linePath: string;
   areaPath: string;
   secondaryPath: string;
-  /** Every day of a dense chart, whose `linePath` is the trend. Empty otherwise. */
+  /** The daily line of a dense chart, whose `linePath` is the trend. Empty otherwise. */
   densePath: string;
   /** Joins the two sides of each long gap. */
   gapPath: string;
@@ -46,7 +46,7 @@ function getMarkers(segments: readonly ChartPoint[][]): ChartPoint[] {
   return segments.filter((segment) => isShort || segment.length === 1).flat();
 }
 
-/** Rounds to tenths of a point, which keeps the path of thousands of days short. */
+/** Rounds to tenths of a pixel, which keeps a path short. */
 function formatPosition(x: number, y: number): string {
   return `${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`;
 }
@@ -65,6 +65,7 @@ export function layOutChart(chart: ChartModel, width: number): ChartLayout {
   const dayExtent = [getDayNumber(interval.firstDate), getDayNumber(interval.lastDate)] as const;
   const xExtent = [PLOT_INSET, width - PLOT_INSET] as const;
   const axisDayCount = dayExtent[1] - dayExtent[0] + 1;
+  const daysPerPixel = Math.ceil(axisDayCount / width);
   const bottomValue = getElement(valueTicks, 0).value;
   const topValue = getElement(valueTicks, valueTicks.length - 1).value;
   const dayScale = createLinearScale(dayExtent, xExtent);
@@ -88,7 +89,9 @@ export function layOutChart(chart: ChartModel, width: number): ChartLayout {
     linePath: drawLines(segments),
     areaPath: drawLines(segments.map((segment) => closeSegment(segment, bottomValue))),
     secondaryPath: drawLines(isDense ? getTrend(secondarySegments) : secondarySegments),
-    densePath: isDense ? drawLines(dailySegments) : '',
+    densePath: isDense
+      ? drawLines(dailySegments.map((segment) => keepExtremes(segment, daysPerPixel)))
+      : '',
     gapPath: drawLines(getGaps(segments)),
     markers: getMarkers(dailySegments),
     secondaryMarkers: getMarkers(secondarySegments),

@@ -51,6 +51,16 @@ export function getTrend(segments: readonly ChartPoint[][]): ChartPoint[][] {
   return segments.map((segment) => getMovingAverage(segment, radius));
 }
 
+/** The lowest and the highest of every `groupSize` points, in order: all that a pixel can show. */
+export function keepExtremes(points: readonly ChartPoint[], groupSize: number): ChartPoint[] {
+  return createRange(Math.ceil(points.length / groupSize)).flatMap((groupIndex) => {
+    const group = points.slice(groupIndex * groupSize, (groupIndex + 1) * groupSize);
+    const lowest = group.reduce((found, point) => (point.value < found.value ? point : found));
+    const highest = group.reduce((found, point) => (point.value > found.value ? point : found));
+    return group.filter((point) => point === lowest || point === highest);
+  });
+}
+
 /** The index of the point whose day is nearest to `dayNumber`. The earlier one wins a tie. */
 export function findNearestIndex(points: readonly ChartPoint[], dayNumber: number): number {
   const nextIndex = points.findIndex((point) => point.dayNumber >= dayNumber);
