@@ -4,10 +4,7 @@ import type { ImportPlan } from '@/domain/backup/importPlan';
 import type { LocalDate } from '@/domain/localDate';
 
 import { formatCount, formatInteger, formatLocalDate, joinDetails } from './format';
-
-function formatSessionCount(sessionCount: number): string {
-  return sessionCount === 0 ? 'No sessions yet' : formatCount(sessionCount, 'session');
-}
+import { profileStrings } from './profileStrings';
 
 /** The sheet's header does not scroll, so a long file name must not fill it. */
 const MAX_FILE_NAME_LENGTH = 40;
@@ -24,12 +21,12 @@ export const backupStrings = {
   splitSection: 'Export one profile at a time',
   importSection: 'Import',
   thisProfile: 'This profile',
-  sessionCount: formatSessionCount,
+  sessionCount: profileStrings.sessionCount,
   profileSummary: (name: string, sessionCount: number) =>
-    joinDetails(name, formatSessionCount(sessionCount)),
+    joinDetails(name, profileStrings.sessionCount(sessionCount)),
   allData: 'All data',
   allDataSummary: (profileCount: number, sessionCount: number) =>
-    joinDetails(formatCount(profileCount, 'profile'), formatSessionCount(sessionCount)),
+    joinDetails(formatCount(profileCount, 'profile'), profileStrings.sessionCount(sessionCount)),
   spreadsheet: 'Spreadsheet (CSV)',
   spreadsheetSummary: 'One row per trial and stream',
   chooseFile: 'Choose a file',

@@ -10,7 +10,7 @@ import {
 import { buildProfile, NOW_MS } from '@test/builders';
 import { dumpDatabase } from '@test/faultInjection';
 import { storeData } from '@test/storedData';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as v from 'valibot';
 
 import { selectProfiles } from '@/data/profileRepository';
