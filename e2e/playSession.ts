@@ -2,7 +2,7 @@ import type { CDPSession, Page } from '@playwright/test';
 import {
   createScriptedPlayer,
   OPERATOR_LABEL,
-  TILE_LABEL,
+  REACTION_MS,
   type PlayOptions,
 } from '@test/scriptedPlayer';
 
@@ -10,9 +10,9 @@ import { getSoundSet } from '@/domain/soundSets';
 import type { Clip } from '@/services/sound/soundPlayer';
 
 interface RecordedTrial {
-  /** When the tiles entered the document. */
+  /** When the tiles became visible in the document. */
   renderTimeMs: number;
-  labels: string[];
+  tileLabels: string[];
   playbacks: { url: string; timeMs: number }[];
 }
 
@@ -34,12 +34,12 @@ function recordTrials() {
   let wasTileShown = false;
   new MutationObserver(() => {
     const renderTimeMs = performance.now();
-    const labels = [...document.querySelectorAll('[data-testid=stage] [aria-label]')]
+    const tileLabels = [...document.querySelectorAll('[role=img][aria-label^=Tile]')]
       .filter((element) => !element.closest('[aria-hidden=true]'))
       .map((element) => element.ariaLabel ?? '');
-    const isTileShown = labels.some((label) => label.startsWith('Tile'));
+    const isTileShown = tileLabels.length > 0;
     if (isTileShown && !wasTileShown) {
-      window.recordedTrials.push({ renderTimeMs, labels, playbacks: playbacks.splice(0) });
+      window.recordedTrials.push({ renderTimeMs, tileLabels, playbacks: playbacks.splice(0) });
     }
     wasTileShown = isTileShown;
   }).observe(document, { subtree: true, attributeFilter: ['aria-hidden'] });
@@ -85,12 +85,9 @@ async function touchTogether(page: Page, client: CDPSession, labels: string[]) {
 
 /**
  * Plays from the countdown to the end, knowing only what is on screen and what is played. Needs
- * `installTrialRecorder`. Stops early after `maxTrialCount` trials.
+ * `installTrialRecorder`. Returns what it saw, heard and pressed in each trial.
  */
-export async function playSession(
-  page: Page,
-  options: PlayOptions & { maxTrialCount?: number } = {},
-) {
+export async function playSession(page: Page, options: PlayOptions = {}) {
   await page.getByTestId('stage').waitFor();
   await page.evaluate(() => (window.recordedTrials = []));
   const heading = page.getByRole('heading', { name: /^\d+-back$/ });
@@ -99,12 +96,13 @@ export async function playSession(
   const client = await page.context().newCDPSession(page);
   const trials: (RecordedTrial & { pressCount: number })[] = [];
 
-  while (trials.length !== options.maxTrialCount) {
+  for (;;) {
     const trial = await waitForTrial(page, trials.length);
-    if (!trial) break;
-    const operatorLabel = trial.labels.find((label) => OPERATOR_LABEL.test(label));
+    if (!trial) return trials;
+    await page.waitForTimeout(REACTION_MS);
+    const [operatorLabel] = await page.getByLabel(OPERATOR_LABEL).allInnerTexts();
     const presses = choosePresses({
-      tileLabels: trial.labels.filter((label) => TILE_LABEL.test(label)),
+      tileLabels: trial.tileLabels,
       operatorLabel,
       clips: trial.playbacks.map(({ url }) => parseClipUrl(url)),
     });
@@ -118,5 +116,4 @@ export async function playSession(
     }
     trials.push({ ...trial, pressCount: labels.length });
   }
-  return trials;
 }

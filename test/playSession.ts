@@ -7,19 +7,18 @@ import { advanceTime } from './renderApp';
 import {
   createScriptedPlayer,
   OPERATOR_LABEL,
+  REACTION_MS,
   TILE_LABEL,
   type PlayOptions,
 } from './scriptedPlayer';
 
-/** Shorter than the shortest display time. */
-const REACTION_MS = 250;
 const TOUCHES_DOWN_EVENT_TYPE = 1;
 
 function readLabels(pattern: RegExp): string[] {
   return screen.queryAllByLabelText(pattern).map(({ props }) => props['aria-label']);
 }
 
-export function isTileShown() {
+function isTileShown() {
   return readLabels(TILE_LABEL).length > 0;
 }
 

@@ -11,6 +11,9 @@ import type { Clip } from '@/services/sound/soundPlayer';
 export const TILE_LABEL = /^Tile( \d)?: /;
 export const OPERATOR_LABEL = /^Operator: /;
 
+/** Shorter than the shortest display time. */
+export const REACTION_MS = 250;
+
 export interface PlayOptions {
   modeId?: string;
   /** Read from the screen's heading unless given. */

@@ -5,7 +5,7 @@ import type { ModeSettings } from './modeSettings';
 import type { MatchStream } from './streams';
 import { setResponse, type Trial, type TrialSequence } from './trials';
 
-export const COUNTDOWN_START = 3;
+const COUNTDOWN_START = 3;
 export const COUNTDOWN_STEP_MS = 1000;
 export const MAX_PAUSE_MS = 5 * 60_000;
 

@@ -2,7 +2,7 @@ import type { IconName } from '../Icon';
 
 /** The image stream by channel value, in the order of `stimulusStrings.images`. */
 export const IMAGE_ICONS: readonly IconName[] = [
-  'airplane',
+  'paper-plane',
   'fish',
   'key',
   'umbrella',
@@ -32,6 +32,6 @@ export const SHAPES = [
     imageRatio: 0.44,
     path: 'M50 92C20 70 6 54 6 35C6 10 40 4 50 23C60 4 94 10 94 35C94 54 80 70 50 92Z',
   },
-  { centerY: 50, imageRatio: 0.42, path: 'M32 7H68V32H93V68H68V93H32V68H7V32H32Z' },
+  { centerY: 50, imageRatio: 0.42, path: 'M27 6H73V27H94V73H73V94H27V73H6V27H27Z' },
   { centerY: 46, imageRatio: 0.48, path: 'M15 10H85V52C85 72 68 86 50 94C32 86 15 72 15 52Z' },
 ] as const;

@@ -50,7 +50,7 @@ interface KeypadProps extends KeyProps {
   rowHeight: number;
 }
 
-/** Memoised, so that an onset does not render its twelve keys. */
+/** Memoised, since an entry changes none of its twelve keys. */
 export const Keypad = memo(function Keypad({ layout, rowHeight, ...keyProps }: KeypadProps) {
   const gap = layout === 'wide' ? SPACING.xs : SPACING.sm;
   return (

@@ -45,7 +45,7 @@ interface MatchButtonProps {
   dispatch: Dispatch;
 }
 
-/** Memoised, so that an onset renders only the buttons that change. */
+/** Memoised, so that a trial renders only the buttons that change. */
 export const MatchButton = memo(function MatchButton({
   mode,
   stream,

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { generateTrials } from '@/domain/generation/generateTrials';
 import { getMode } from '@/domain/modes';
@@ -22,9 +22,12 @@ function createPlan({ modeId, currentN: n, settings }: Profile, random: Random):
 export function RunningSession({ profile }: { profile: Profile }): ReactElement {
   const { random } = useServices();
   const preferences = usePreferences();
-  const { state, dispatch } = useSessionRunner(() => createPlan(profile, random), preferences);
+  const { state, store, dispatch } = useSessionRunner(
+    () => createPlan(profile, random),
+    preferences,
+  );
   const requestQuit = useSessionExit(profile, state, dispatch);
-  const pauseSession = useCallback(() => dispatch({ type: 'pause', reason: 'user' }), [dispatch]);
+  const pauseSession = (): void => dispatch({ type: 'pause', reason: 'user' });
   const trialCount = state.trials.length;
   return (
     <>
@@ -40,6 +43,7 @@ export function RunningSession({ profile }: { profile: Profile }): ReactElement 
       />
       <SessionBoard
         state={state}
+        store={store}
         dispatch={dispatch}
         isFeedbackEnabled={preferences.feedbackEnabled}
       />

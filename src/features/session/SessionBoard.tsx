@@ -1,15 +1,16 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 
 import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { isPlaying, type PauseReason } from '@/domain/sessionMachine';
+import { isPlaying, type PauseReason, type SessionState } from '@/domain/sessionMachine';
 import { sessionStrings } from '@/i18n/sessionStrings';
 import type { KeyPress } from '@/services/keyboard/keyboard';
 import { useServices } from '@/state/contexts';
 
+import { RunnerStoreContext } from './OnsetView';
 import { SessionNotice } from './SessionNotice';
 import { getShortcutAction, isTypingKey } from './shortcuts';
 import { TrialLayout, type TrialLayoutProps } from './TrialLayout';
@@ -51,26 +52,30 @@ function PauseNotice({
   );
 }
 
+interface SessionBoardProps extends TrialLayoutProps {
+  store: StoreApi<SessionState>;
+}
+
 /** Everything below the header of a session or a tutorial step. */
-export function SessionBoard(props: TrialLayoutProps): ReactElement {
+export function SessionBoard({ store, ...props }: SessionBoardProps): ReactElement {
   const { state, dispatch } = props;
   const { KeyListener, isInUseStore } = useServices().keyboard;
 
   function applyShortcut({ code, isRepeat, hasModifier }: KeyPress): void {
     if (isRepeat || hasModifier) return;
-    const action = getShortcutAction(state, code);
+    const action = getShortcutAction(store.getState(), code);
     if (action) dispatch(action);
     if (isTypingKey(code)) isInUseStore.setState(true);
   }
 
   return (
-    <>
+    <RunnerStoreContext value={store}>
       <KeyListener onKeyPress={applyShortcut} />
       {isPlaying(state) && <KeepAwake />}
       {isPlaying(state) && <TrialLayout {...props} />}
       {state.phase.name === 'paused' && (
         <PauseNotice reason={state.phase.reason} onResume={() => dispatch({ type: 'resume' })} />
       )}
-    </>
+    </RunnerStoreContext>
   );
 }

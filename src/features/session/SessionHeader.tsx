@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
@@ -8,9 +8,6 @@ import { SESSION_COLORS } from '@/components/theme/palette';
 import { createStylesHook } from '@/components/theme/theme';
 import { formatLevel } from '@/i18n/format';
 import { sessionStrings } from '@/i18n/sessionStrings';
-
-/** The header renders at each onset, and its buttons need not. */
-const HeaderButton = memo(IconButton);
 
 interface SessionHeaderProps {
   n: number;
@@ -24,7 +21,7 @@ export function SessionHeader({ n, caption, onQuit, onPause }: SessionHeaderProp
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <HeaderButton icon="close" label={sessionStrings.quit} onPress={onQuit} />
+      <IconButton icon="close" label={sessionStrings.quit} onPress={onQuit} />
       <View style={styles.titles}>
         <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
           {formatLevel(n)}
@@ -40,7 +37,7 @@ export function SessionHeader({ n, caption, onQuit, onPause }: SessionHeaderProp
         </Text>
       </View>
       <View style={styles.trailing}>
-        {onPause && <HeaderButton icon="pause" label={sessionStrings.pause} onPress={onPause} />}
+        {onPause && <IconButton icon="pause" label={sessionStrings.pause} onPress={onPause} />}
       </View>
     </View>
   );

@@ -8,18 +8,18 @@ import { useTheme } from '@/components/theme/theme';
 import { getChannelValues, getFixationCell } from '@/domain/channelValues';
 import type { SessionState } from '@/domain/sessionMachine';
 
-import { StimulusLayer } from './StimulusLayer';
+import { StimulusLayer, type CellMetrics } from './StimulusLayer';
 
 /** The gap between cells, as a fraction of the distance between their origins. */
 const GAP_RATIO = 0.085;
 const CROSS_ARM_LENGTH = 8;
 
-function getCellMetrics(size: number, gridSize: number): { cellPitch: number; tileSize: number } {
+function getCellMetrics(size: number, gridSize: number): CellMetrics {
   const cellPitch = size / (gridSize - GAP_RATIO);
   return { cellPitch, tileSize: cellPitch * (1 - GAP_RATIO) };
 }
 
-/** Memoised, so that an onset renders only the tiles. */
+/** Memoised, since no trial changes it. */
 const EmptyCells = memo(function EmptyCells({
   size,
   gridSize,

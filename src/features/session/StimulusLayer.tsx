@@ -1,68 +1,60 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '@/components/Icon';
 import { StimulusTile } from '@/components/stimuli/StimulusTile';
 import { getTileContents } from '@/components/stimuli/tileContents';
-import { getCurrentTrial, isStimulusVisible, type SessionState } from '@/domain/sessionMachine';
+import type { SessionState } from '@/domain/sessionMachine';
+import type { Stimuli } from '@/domain/trials';
 
 import { describeTile, getTileDetails } from './describeTile';
+import { OnsetView } from './OnsetView';
 
-const FADE_MS = 80;
-
-interface StimulusLayerProps {
-  state: SessionState;
+export interface CellMetrics {
   tileSize: number;
   /** The distance between the origins of adjacent cells. */
-  cellPitch?: number;
+  cellPitch: number;
 }
 
-/** The current trial's tiles, over their parent. They appear at once and fade out. */
+type TilesProps = CellMetrics & Pick<SessionState, 'mode' | 'settings'> & { stimuli: Stimuli };
+
+/** Memoised, since a response changes the state but no tile. */
+const Tiles = memo(function Tiles({ mode, settings, stimuli, tileSize, cellPitch }: TilesProps) {
+  const { gridSize, soundSetId } = settings;
+  return getTileContents(mode, stimuli, soundSetId).map((content, objectIndex) => {
+    const { cell = 0 } = content;
+    const left = (cell % gridSize) * cellPitch;
+    const top = Math.floor(cell / gridSize) * cellPitch;
+    return (
+      <View
+        key={objectIndex}
+        accessible
+        role="img"
+        aria-label={describeTile(content, gridSize)}
+        style={[styles.tile, { left, top }]}
+      >
+        <StimulusTile content={content} size={tileSize} />
+        {getTileDetails(content, gridSize).length === 0 && (
+          <View style={styles.soundIcon}>
+            <Icon name="volume-high" size={tileSize / 2} color="onPrimary" />
+          </View>
+        )}
+      </View>
+    );
+  });
+});
+
+/** Covers its parent with the current trial's tiles and, ready but hidden, the next trial's. */
 export function StimulusLayer({
   state,
-  tileSize,
-  cellPitch = 0,
-}: StimulusLayerProps): ReactElement {
-  const isMotionReduced = useReducedMotion();
-  const isVisible = isStimulusVisible(state);
-  const { gridSize, soundSetId } = state.settings;
-  const tiles = getTileContents(state.mode, getCurrentTrial(state).stimuli, soundSetId);
-  return (
-    <Animated.View
-      aria-hidden={!isVisible}
-      style={[
-        StyleSheet.absoluteFill,
-        {
-          opacity: isVisible ? 1 : 0,
-          transitionProperty: 'opacity',
-          transitionDuration: isVisible || isMotionReduced ? 0 : FADE_MS,
-        },
-      ]}
-    >
-      {tiles.map((content, objectIndex) => {
-        const { cell = 0 } = content;
-        const left = (cell % gridSize) * cellPitch;
-        const top = Math.floor(cell / gridSize) * cellPitch;
-        return (
-          <View
-            key={objectIndex}
-            accessible
-            role="img"
-            aria-label={describeTile(content, gridSize)}
-            style={[styles.tile, { left, top }]}
-          >
-            <StimulusTile content={content} size={tileSize} />
-            {getTileDetails(content, gridSize).length === 0 && (
-              <View style={styles.soundIcon}>
-                <Icon name="volume-high" size={tileSize / 2} color="onPrimary" />
-              </View>
-            )}
-          </View>
-        );
-      })}
-    </Animated.View>
-  );
+  ...metrics
+}: CellMetrics & { state: SessionState }): ReactNode {
+  const { mode, settings, trials, trialIndex } = state;
+  return trials.slice(trialIndex, trialIndex + 2).map(({ index, stimuli }) => (
+    <OnsetView key={index} trialIndex={index}>
+      <Tiles mode={mode} settings={settings} stimuli={stimuli} {...metrics} />
+    </OnsetView>
+  ));
 }
 
 const styles = StyleSheet.create({

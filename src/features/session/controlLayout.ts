@@ -31,13 +31,24 @@ export function getButtonRows(mode: Mode): MatchStream[][] {
   return splitIntoRows(streams, Math.ceil(streams.length / 2));
 }
 
+interface ButtonColumns {
+  left: MatchStream[];
+  right: MatchStream[];
+}
+
+function splitAt(streams: MatchStream[], index: number): ButtonColumns {
+  return { left: streams.slice(0, index), right: streams.slice(index) };
+}
+
 /** The match buttons on each side of the grid, in landscape. A keypad takes the right side. */
-export function getButtonColumns(mode: Mode): { left: MatchStream[]; right: MatchStream[] } {
+export function getButtonColumns(mode: Mode): ButtonColumns {
   const streams = getMatchStreams(mode);
   if (mode.streams.includes('arithmetic')) return { left: streams, right: [] };
+  const isCrossModalOnRight =
+    streams.includes('symbol') && streams.length > CROSS_MODAL_STREAM_COUNT;
+  if (isCrossModalOnRight) return splitAt(streams, -CROSS_MODAL_STREAM_COUNT);
   const isSplitAfterPositions = mode.objects > 1 && streams.length > mode.objects;
-  const leftCount = isSplitAfterPositions ? mode.objects : Math.ceil(streams.length / 2);
-  return { left: streams.slice(0, leftCount), right: streams.slice(leftCount) };
+  return splitAt(streams, isSplitAfterPositions ? mode.objects : Math.ceil(streams.length / 2));
 }
 
 /** The share of the window's height that a row of controls takes, by row count. */

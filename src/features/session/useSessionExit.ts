@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useScreenNavigation } from '@/components/useScreenNavigation';
 import { getPlannedDurationMs } from '@/domain/modeSettings';
@@ -25,12 +25,12 @@ export function useSessionExit(
   const { replaceScreen, returnHome } = useScreenNavigation();
   const [startTimeMs] = useState(services.clock.getWallTimeMs);
 
-  const requestQuit = useCallback(() => {
+  function requestQuit(): void {
     dispatch({ type: 'pause', reason: 'user' });
     void services.dialogs
       .requestConfirmation({ ...sessionStrings.quitDialog, isDestructive: true })
       .then((isConfirmed) => isConfirmed && dispatch({ type: 'quit' }));
-  }, [dispatch, services]);
+  }
   usePreventRemove(!hasEnded(state), requestQuit);
 
   const leaveScreen = useEffectEvent(() => {

@@ -20,7 +20,7 @@ interface TutorialTrialsProps {
 export function TutorialTrials({ step, onEnd }: TutorialTrialsProps): ReactElement {
   // The hints tell right from wrong, so the buttons do too, whatever the preference.
   const preferences = { ...usePreferences(), feedbackEnabled: true };
-  const { state, dispatch } = useSessionRunner(() => step.plan, preferences);
+  const { state, store, dispatch } = useSessionRunner(() => step.plan, preferences);
   const reportEnd = useEffectEvent(() => onEnd(state));
   const isOver = hasEnded(state);
   useEffect(() => {
@@ -42,6 +42,7 @@ export function TutorialTrials({ step, onEnd }: TutorialTrialsProps): ReactEleme
       )}
       <SessionBoard
         state={state}
+        store={store}
         dispatch={dispatch}
         isFeedbackEnabled
         hint={<HintBar hint={getHint(state)} />}

@@ -24,12 +24,14 @@ export function WelcomeScreen(): ReactElement {
       header={<SkipButton onPress={createDefaultProfile} />}
       footer={<Button label={tutorialStrings.showMe} onPress={() => openScreen('/tutorial')} />}
     >
-      <WelcomeExample />
-      <View style={[styles.texts, !isShortWindow && styles.spacedTexts]}>
-        <Text role="heading" variant={isShortWindow ? 'subtitle' : 'title'}>
-          {tutorialStrings.welcomeTitle}
-        </Text>
-        <Text color="textSecondary">{tutorialStrings.welcomeMessage}</Text>
+      <View style={styles.introduction}>
+        <WelcomeExample />
+        <View style={[styles.texts, !isShortWindow && styles.spacedTexts]}>
+          <Text role="heading" variant={isShortWindow ? 'subtitle' : 'title'}>
+            {tutorialStrings.welcomeTitle}
+          </Text>
+          <Text color="textSecondary">{tutorialStrings.welcomeMessage}</Text>
+        </View>
       </View>
       <Text variant="caption" color="textSecondary" align="center">
         {commonStrings.disclaimer}
@@ -39,6 +41,7 @@ export function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  texts: { flexGrow: 1, gap: SPACING.sm },
+  introduction: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+  texts: { gap: SPACING.sm },
   spacedTexts: { marginTop: SPACING.xl },
 });

@@ -3,11 +3,15 @@ import type { FakeServices } from '@test/fakeServices';
 import { advanceToNextStimulus, playSession, touchButtons } from '@test/playSession';
 import { advanceTime, answerDialog, pressControl, renderApp, setAppActive } from '@test/renderApp';
 import type { StoredData } from '@test/storedData';
+import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { useEffect } from 'react';
 
 import { MAX_PAUSE_MS } from '@/domain/sessionMachine';
 import type { KeyPress } from '@/services/keyboard/keyboard';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const SHORT_SETTINGS = { trialsBase: 10, trialsPerN: 0 };
 const FIRST_SCORED_INDEX = 2;
@@ -95,6 +99,19 @@ describe('interruptions', () => {
     await pressControl('Pause');
 
     expect(screen.queryByTestId('stage')).toBeNull();
+  });
+
+  test('keeps the screen awake until a pause', async () => {
+    const releaseWakeLock = jest.fn();
+    jest.mocked(useKeepAwake).mockImplementation(function useWakeLock() {
+      useEffect(() => releaseWakeLock, []);
+    });
+    await startAtTrial(1);
+    expect(releaseWakeLock).not.toHaveBeenCalled();
+
+    await pressControl('Pause');
+
+    expect(releaseWakeLock).toHaveBeenCalledTimes(1);
   });
 
   test('counts down when Space resumes', async () => {
