@@ -6,7 +6,7 @@ const DAY_MS = 86_400_000;
 
 async function openProgress(page: Page, parameters: string) {
   await page.goto(`/progress?${parameters}`);
-  await page.getByRole('heading', { name: 'Training days' }).waitFor({ timeout: 150_000 });
+  await page.getByText('Longest streak').waitFor({ timeout: 150_000 });
 }
 
 async function captureCalendar(page: Page, name: string) {

@@ -9,7 +9,6 @@ import {
 import type { SqlExecutor, SqlParameter } from '@/services/sql/sqlConnection';
 
 import { selectTuples } from './selectTuples';
-import { selectDailySessionCounts } from './sessionCounts';
 
 export interface ProgressFilter {
   profileId: string;
@@ -27,8 +26,6 @@ export interface ProgressData {
   streams: StreamTotals[];
   /** Over all time, most played mode first. */
   modeSessionCounts: Map<string, number>;
-  /** Over all time and all modes. */
-  dailySessionCounts: Map<LocalDate, number>;
 }
 
 const FILTER_CONDITION = 'profile_id = ? AND mode_id = ? AND local_date BETWEEN ? AND ?';
@@ -92,6 +89,5 @@ export async function selectProgressData(
     days: await selectDailyTotals(sql, filter),
     streams: await selectStreamTotals(sql, filter),
     modeSessionCounts: await selectModeSessionCounts(sql, filter.profileId),
-    dailySessionCounts: await selectDailySessionCounts(sql, filter.profileId),
   };
 }

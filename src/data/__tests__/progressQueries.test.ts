@@ -5,7 +5,7 @@ import { storeData } from '@test/storedData';
 import type { Session } from '@/domain/session';
 
 import { selectProgressData, type ProgressFilter } from '../progressQueries';
-import { selectSessionCounts } from '../sessionCounts';
+import { selectDailySessionCounts, selectSessionCounts } from '../sessionCounts';
 
 const TODAY = '2027-01-11';
 
@@ -95,14 +95,14 @@ test("pools each stream's counts within the range, in the mode's order", async (
 });
 
 test("counts the calendar's sessions over all modes and all time", async () => {
-  const { dailySessionCounts } = await selectProgress([
+  const sql = await storeSessions([
     {},
     { modeId: 'preset.crab-back' },
     { localDate: '2019-06-05' },
     { profileId: OTHER_PROFILE_ID },
   ]);
 
-  expect([...dailySessionCounts]).toEqual([
+  expect([...(await selectDailySessionCounts(sql, PROFILE_ID))]).toEqual([
     ['2019-06-05', 1],
     [TODAY, 2],
   ]);

@@ -28,7 +28,7 @@ export const ProgressReport = memo(function ProgressReport({
   onChangeRange,
 }: ProgressReportProps): ReactElement {
   const { replaceScreen } = useScreenNavigation();
-  if (data.dailySessionCounts.size === 0) {
+  if (data.modeSessionCounts.size === 0) {
     return (
       <EmptyState
         icon="trending-up"
@@ -63,7 +63,7 @@ export const ProgressReport = memo(function ProgressReport({
       {sessionCount > 0 && (
         <StreamComparisonCard mode={getMode(data.filter.modeId)} streams={data.streams} />
       )}
-      <TrainingDaysCard sessionCounts={data.dailySessionCounts} />
+      <TrainingDaysCard profileId={data.filter.profileId} />
     </>
   );
 });

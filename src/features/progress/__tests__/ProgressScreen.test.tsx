@@ -29,8 +29,11 @@ const SESSIONS = [
   buildSession(0, 4, 3),
 ];
 
-function renderProgress(options: Parameters<typeof renderApp>[0] = {}) {
-  return renderApp({ url: '/progress', sessions: SESSIONS, ...options });
+async function renderProgress(options: Parameters<typeof renderApp>[0] = {}) {
+  const services = await renderApp({ url: '/progress', sessions: SESSIONS, ...options });
+  // The calendar's query starts after the charts have rendered.
+  await advanceTime();
+  return services;
 }
 
 const getLevelChart = () => screen.getByLabelText(/^Chart of each day’s best level/);

@@ -1,14 +1,17 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
+import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import { RADIUS, SPACING } from '@/components/theme/metrics';
 import { createStylesHook, useTheme } from '@/components/theme/theme';
+import { selectDailySessionCounts } from '@/data/sessionCounts';
 import type { LocalDate } from '@/domain/localDate';
 import { getCurrentStreak, getLongestStreak } from '@/domain/streak';
 import { progressStrings } from '@/i18n/progressStrings';
 import { useToday } from '@/state/contexts';
+import { useQuery } from '@/state/useQuery';
 
 import { TitledCard } from '../TitledCard';
 import { CalendarHeatmap } from './CalendarHeatmap';
@@ -61,12 +64,12 @@ function ShadeLegend(): ReactElement {
   );
 }
 
-interface TrainingDaysCardProps {
+interface TrainingDaysProps {
   /** In order of date. */
   sessionCounts: ReadonlyMap<LocalDate, number>;
 }
 
-export function TrainingDaysCard({ sessionCounts }: TrainingDaysCardProps): ReactElement {
+function TrainingDays({ sessionCounts }: TrainingDaysProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const streaks = useMemo(() => {
@@ -77,7 +80,7 @@ export function TrainingDaysCard({ sessionCounts }: TrainingDaysCardProps): Reac
     };
   }, [sessionCounts, today]);
   return (
-    <TitledCard title={progressStrings.trainingDays} caption={progressStrings.allModes}>
+    <>
       <View style={styles.streaks}>
         <StreakTile icon="flame" label={progressStrings.currentStreak} dayCount={streaks.current} />
         <StreakTile
@@ -88,9 +91,25 @@ export function TrainingDaysCard({ sessionCounts }: TrainingDaysCardProps): Reac
       </View>
       <CalendarHeatmap sessionCounts={sessionCounts} />
       <ShadeLegend />
-    </TitledCard>
+    </>
   );
 }
+
+/** Has a query of its own, so that years of days delay neither the charts nor a change of filter. */
+export const TrainingDaysCard = memo(function TrainingDaysCard({
+  profileId,
+}: {
+  profileId: string;
+}): ReactElement {
+  const query = useQuery(
+    useCallback((sql) => selectDailySessionCounts(sql, profileId), [profileId]),
+  );
+  return (
+    <TitledCard title={progressStrings.trainingDays} caption={progressStrings.allModes}>
+      <QueryView query={query}>{(counts) => <TrainingDays sessionCounts={counts} />}</QueryView>
+    </TitledCard>
+  );
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   streaks: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
