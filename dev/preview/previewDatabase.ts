@@ -43,10 +43,30 @@ async function applyOptions(sql: SqlExecutor, options: PreviewOptions): Promise<
   await upsertProfile(sql, applyProfileOptions(profile, options));
 }
 
+/** Makes the statements that contain `failSql` reject, and those that contain `stallSql` hang. */
+function injectFaults(
+  connection: SqlConnection,
+  { failSql, stallSql }: PreviewOptions,
+): SqlConnection {
+  async function applyFaults(statement: string): Promise<string> {
+    if (stallSql && statement.includes(stallSql)) await new Promise(() => undefined);
+    if (failSql && statement.includes(failSql))
+      throw new Error(`statement contains failSql "${failSql}"`);
+    return statement;
+  }
+  return {
+    execute: async (script) => connection.execute(await applyFaults(script)),
+    run: async (statement, parameters) => connection.run(await applyFaults(statement), parameters),
+    select: async (statement, parameters) =>
+      connection.select(await applyFaults(statement), parameters),
+    close: connection.close,
+  };
+}
+
 /** Puts the database into the state that the URL asks for. Sample data fills only an empty one. */
 export async function openPreviewConnection(options: PreviewOptions): Promise<SqlConnection> {
   const connection = await openDeviceSqlConnection();
   const database = await openDatabase(connection);
   await database.runTransaction((sql) => applyOptions(sql, options));
-  return connection;
+  return injectFaults(connection, options);
 }

@@ -15,6 +15,8 @@ const previewOptionsSchema = v.object({
   n: v.optional(integerSchema),
   grid: v.optional(integerSchema),
   history: v.optional(v.picklist(['classic', 'mixed', 'all'])),
+  failSql: v.optional(v.string()),
+  stallSql: v.optional(v.string()),
   notifications: v.optional(v.picklist(['granted', 'denied'])),
 });
 

@@ -2,14 +2,13 @@ import { systemClock } from '@/services/clock/clock';
 import { createDeviceLifecycle } from '@/services/lifecycle/deviceLifecycle';
 import { getDeviceLocaleSettings } from '@/services/locale/deviceLocale';
 import { createDeviceSoundPlayer } from '@/services/sound/deviceSoundPlayer';
-import './preview.css';
-
 import { createFakeScheduler } from '@test/fakes/scheduler.fake';
 import { randomUUID } from 'expo-crypto';
 
 import { createFakeBilling } from '../billing.fake';
 import type { DevServices } from '../devServices';
 import { createSeededRandom } from '../seededRandom';
+import { emulateDevice } from './deviceEmulation';
 import { openPreviewConnection } from './previewDatabase';
 import { createPreviewFileTransfer } from './previewFileTransfer';
 import { createPreviewKeyboard } from './previewKeyboard';
@@ -19,6 +18,7 @@ import { createPreviewTimePicker } from './previewTimePicker';
 /** Real SQLite and real audio, with fakes for what a browser lacks. */
 export function createPreviewServices(queryString: string): DevServices {
   const options = parsePreviewOptions(queryString);
+  emulateDevice();
   return {
     billing: createFakeBilling({
       outcome: options.billing,

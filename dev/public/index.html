@@ -24,6 +24,15 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* react-native-web ignores `thumbColor` on a switch that is on, and paints its own teal. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
+      /* react-native-safe-area-context reads the insets from the padding of this element. */
+      div[style*='safe-area-inset-top'] {
+        padding-top: var(--top-inset, 0) !important;
+        padding-bottom: var(--bottom-inset, 0) !important;
+      }
     </style>
   </head>
   <body>
