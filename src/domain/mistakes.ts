@@ -1,8 +1,6 @@
 import { applyOperator } from './arithmetic';
 import { getElement } from './arrays';
-import { getMode } from './modes';
 import { getOutcome } from './scoring';
-import type { SessionRecord } from './session';
 import type { Stream } from './streams';
 import {
   getChannelValue,
@@ -24,10 +22,6 @@ export interface Mistake {
   referenceIndex: number;
   /** A trial next to the reference for which the response would have been correct. */
   lureIndex: number | null;
-}
-
-export function getTrialSequence({ session, trials }: SessionRecord): TrialSequence {
-  return { mode: getMode(session.modeId), n: session.n, trials };
 }
 
 function getMistakeType(sequence: TrialSequence, trial: Trial, stream: Stream): MistakeType | null {

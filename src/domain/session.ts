@@ -4,7 +4,7 @@ import { getMode } from './modes';
 import type { ModeSettings } from './modeSettings';
 import type { Profile } from './profile';
 import { scoreSession, type SessionScore } from './scoring';
-import type { Trial } from './trials';
+import type { Trial, TrialSequence } from './trials';
 
 export interface Session extends SessionScore {
   id: string;
@@ -29,6 +29,10 @@ export interface SessionRecord {
 
 export interface SessionResult extends SessionRecord {
   adaptation: Adaptation;
+}
+
+export function getTrialSequence({ session, trials }: SessionRecord): TrialSequence {
+  return { mode: getMode(session.modeId), n: session.n, trials };
 }
 
 interface FinishedRun {

@@ -1,7 +1,7 @@
 import { findMistakePattern, getMistakeModality, type Majority } from '@/domain/mistakePattern';
-import { findMistakes, getTrialSequence, type Mistake, type MistakeType } from '@/domain/mistakes';
+import { findMistakes, type Mistake, type MistakeType } from '@/domain/mistakes';
 import type { Modality } from '@/domain/modality';
-import type { SessionRecord } from '@/domain/session';
+import { getTrialSequence, type SessionRecord } from '@/domain/session';
 
 import { formatCount } from './format';
 

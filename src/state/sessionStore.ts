@@ -7,7 +7,7 @@ import type { CoreStores } from './coreStores';
 
 export interface FinishedSession {
   result: SessionResult;
-  saveStatus: 'saving' | 'saved' | 'failed';
+  saveStatus: 'saving' | 'saved' | 'failed' | 'deleted';
 }
 
 interface SessionState {
@@ -17,6 +17,8 @@ interface SessionState {
   isDiscardNoticeShown: boolean;
   /** Sets `finishedSession` at once and saves it. Never rejects: see `saveStatus`. */
   saveResult(result: SessionResult): Promise<void>;
+  /** Keeps Results from linking to a session that no longer exists. */
+  markSessionDeleted(sessionId: string): void;
   showDiscardNotice(): void;
   hideDiscardNotice(): void;
 }
@@ -38,6 +40,12 @@ export function createSessionStore({ dataStore }: CoreStores): SessionStore {
       } catch {
         set({ finishedSession: { result, saveStatus: 'failed' } });
       }
+    },
+
+    markSessionDeleted(sessionId) {
+      const result = get().finishedSession?.result;
+      if (result?.session.id === sessionId)
+        set({ finishedSession: { result, saveStatus: 'deleted' } });
     },
 
     showDiscardNotice: () => set({ isDiscardNoticeShown: true }),

@@ -12,7 +12,7 @@ import { useWriteAction } from './useWriteAction';
 /** Returns a function that asks for confirmation, deletes `session` and calls `onDeleted`. */
 export function useDeleteSession(): (session: Session, onDeleted?: () => void) => void {
   const { dialogs } = useServices();
-  const { dataStore, toastStore } = useAppStores();
+  const { dataStore, sessionStore, toastStore } = useAppStores();
   const today = useToday();
   const localeSettings = useLocaleSettings();
   const { runWrite } = useWriteAction();
@@ -33,6 +33,7 @@ export function useDeleteSession(): (session: Session, onDeleted?: () => void) =
       });
       if (!isConfirmed) return;
       await dataStore.getState().commitChange((sql) => deleteSession(sql, session.id));
+      sessionStore.getState().markSessionDeleted(session.id);
       toastStore.getState().showToast({ message: historyStrings.deleted, tone: 'success' });
       onDeleted?.();
     });

@@ -1,6 +1,6 @@
 import { buildScriptedSession } from '@test/scriptedSession';
 
-import { getTrialSequence } from '../mistakes';
+import { getTrialSequence } from '../session';
 import { getMedianReactionMs, getSensitivity } from '../statistics';
 
 describe('getSensitivity', () => {

@@ -1,10 +1,9 @@
 import Papa from 'papaparse';
 
 import { getElement } from '../arrays';
-import { getMode } from '../modes';
 import type { Profile } from '../profile';
 import { getOutcome } from '../scoring';
-import type { Session, SessionRecord } from '../session';
+import { getTrialSequence, type Session, type SessionRecord } from '../session';
 import { getCurrentChannel, getReferenceChannel, type Stream } from '../streams';
 import {
   getChannelValue,
@@ -72,8 +71,9 @@ const TRIAL_COLUMNS: Record<string, (row: TrialRow) => Cell> = {
   answer: ({ trial, stream }) => (stream === 'arithmetic' ? trial.answer : null),
 };
 
-function getTrialRows({ session, trials }: SessionRecord): TrialRow[] {
-  const sequence = { mode: getMode(session.modeId), n: session.n, trials };
+function getTrialRows(record: SessionRecord): TrialRow[] {
+  const sequence = getTrialSequence(record);
+  const { trials } = sequence;
   return trials.flatMap((trial) => {
     const referenceIndex = getReferenceIndex(sequence, trial.index);
     const reference = referenceIndex === null ? null : getElement(trials, referenceIndex);

@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Tile } from '@/components/Tile';
+import { useLeaveConfirmation } from '@/components/useLeaveConfirmation';
 import { useScreenNavigation } from '@/components/useScreenNavigation';
 import {
   applySettings,
@@ -22,7 +23,6 @@ import { useWriteAction } from '@/state/useWriteAction';
 import { FormScrollView } from './FormScrollView';
 import { SaveBar } from './SaveBar';
 import { SettingsFields } from './SettingsFields';
-import { useDiscardGuard } from './useDiscardGuard';
 
 export function ModeSettingsScreen(): ReactElement {
   const { dataStore } = useAppStores();
@@ -34,14 +34,17 @@ export function ModeSettingsScreen(): ReactElement {
   const savedDraft = createDraft(profile);
   const draft = { ...savedDraft, ...edits };
   const defaultDraft = { ...createDefaultDraft(profile), n: draft.n };
-  const { disableGuard } = useDiscardGuard(!areDraftsEqual(draft, savedDraft));
+  const { allowLeave } = useLeaveConfirmation(
+    !areDraftsEqual(draft, savedDraft),
+    modeSettingsStrings.discardConfirmation,
+  );
 
   function saveSettings(values: SettingsValues): void {
     runWrite(async () => {
       await dataStore
         .getState()
         .updateProfile(profile.id, (storedProfile) => applySettings(storedProfile, values));
-      disableGuard();
+      allowLeave();
       closeScreen();
     });
   }

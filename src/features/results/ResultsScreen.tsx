@@ -71,7 +71,7 @@ export function ResultsScreen(): ReactElement {
           <StreamResult key={score.stream} score={score} mode={mode} />
         ))}
       </Card>
-      {!hasSaveFailed && (
+      {!hasSaveFailed && saveStatus !== 'deleted' && (
         <ListCard>
           <ListRow
             title={resultsStrings.reviewTrials}

@@ -1,6 +1,5 @@
-import { getTrialSequence } from '@/domain/mistakes';
 import { getStreamPercent } from '@/domain/scoring';
-import type { SessionRecord } from '@/domain/session';
+import { getTrialSequence, type SessionRecord } from '@/domain/session';
 import { getMedianReactionMs, getSensitivity } from '@/domain/statistics';
 import { sessionDetailStrings } from '@/i18n/sessionDetailStrings';
 import { formatSigned } from '@/i18n/stimulusDescription';

@@ -1,6 +1,7 @@
 import { buildScriptedSession, LETTERS, type SessionScript } from '@test/scriptedSession';
 
-import { findMistakes, getTrialSequence } from '@/domain/mistakes';
+import { findMistakes } from '@/domain/mistakes';
+import { getTrialSequence } from '@/domain/session';
 import type { Stream } from '@/domain/streams';
 
 import { explainMistake } from '../mistakeExplanation';

@@ -39,6 +39,17 @@ test("Review trials opens the session's detail", async () => {
   expect(screen.getByRole('heading', { name: 'Classic 2-back' })).toBeOnTheScreen();
 });
 
+test('offers no review of a session that was deleted from its detail', async () => {
+  const services = await finishSession();
+  await pressControl(/^Review trials/);
+
+  await pressControl('Delete session');
+  await answerDialog(services, true);
+
+  expect(screen).toHavePathname('/results');
+  expect(screen.queryByText('Review trials')).toBeNull();
+});
+
 test('a link to Results without a finished session opens Home', async () => {
   await renderApp({ url: '/results' });
 

@@ -1,9 +1,8 @@
 import { createSimulatedTrainee } from '@dev/simulatedTrainee';
 import { buildProfile, buildSessionResult, NOW_MS } from '@test/builders';
 
-import { getTrialSequence } from '@/domain/mistakes';
 import { MODES } from '@/domain/modes';
-import type { SessionRecord } from '@/domain/session';
+import { getTrialSequence, type SessionRecord } from '@/domain/session';
 import { summarizeMistakes } from '@/i18n/mistakeSummary';
 
 import { listSessionSettings } from '../sessionSettings';
