@@ -102,21 +102,3 @@ export async function selectHistoryPage(
       : null,
   };
 }
-
-export interface ModeSessionCount {
-  modeId: string;
-  sessionCount: number;
-}
-
-/** The modes that have sessions, most played first. A null `profileId` covers every profile. */
-export function selectHistoryModes(
-  sql: SqlExecutor,
-  profileId: string | null,
-): Promise<ModeSessionCount[]> {
-  const { clause, parameters } = buildWhereClause({ profileId, modeId: null }, null);
-  return sql.select<ModeSessionCount>(
-    `SELECT mode_id AS modeId, count(*) AS sessionCount FROM sessions ${clause}
-     GROUP BY mode_id ORDER BY sessionCount DESC, mode_id`,
-    parameters,
-  );
-}

@@ -9,6 +9,7 @@ import {
 import type { SqlExecutor, SqlParameter } from '@/services/sql/sqlConnection';
 
 import { selectTuples } from './selectTuples';
+import { selectModeSessionCounts } from './sessionCounts';
 
 export interface ProgressFilter {
   profileId: string;
@@ -66,18 +67,6 @@ async function selectStreamTotals(
     [...getFilterParameters(filter), JSON.stringify(streams)],
   );
   return rows.sort((left, right) => streams.indexOf(left.stream) - streams.indexOf(right.stream));
-}
-
-async function selectModeSessionCounts(
-  sql: SqlExecutor,
-  profileId: string,
-): Promise<Map<string, number>> {
-  const rows = await sql.select<{ modeId: string; sessionCount: number }>(
-    `SELECT mode_id AS modeId, sum(session_count) AS sessionCount
-     FROM daily_totals WHERE profile_id = ? GROUP BY mode_id ORDER BY sessionCount DESC, mode_id`,
-    [profileId],
-  );
-  return new Map(rows.map(({ modeId, sessionCount }) => [modeId, sessionCount]));
 }
 
 export async function selectProgressData(

@@ -25,3 +25,18 @@ export async function selectDailySessionCounts(
   );
   return new Map(entries);
 }
+
+/** Session count by mode id, most played first. A null `profileId` covers every profile. */
+export async function selectModeSessionCounts(
+  sql: SqlExecutor,
+  profileId: string | null,
+): Promise<Map<string, number>> {
+  // The subquery lets the primary key skip the other profiles.
+  const rows = await sql.select<{ modeId: string; sessionCount: number }>(
+    `SELECT mode_id AS modeId, sum(session_count) AS sessionCount
+     FROM daily_totals WHERE profile_id IN (SELECT id FROM profiles WHERE id = coalesce(?, id))
+     GROUP BY mode_id ORDER BY sessionCount DESC, mode_id`,
+    [profileId],
+  );
+  return new Map(rows.map(({ modeId, sessionCount }) => [modeId, sessionCount]));
+}

@@ -12,12 +12,8 @@ import * as fc from 'fast-check';
 import type { SessionRecord } from '@/domain/session';
 import type { SqlExecutor } from '@/services/sql/sqlConnection';
 
-import {
-  selectHistoryModes,
-  selectHistoryPage,
-  type HistoryFilter,
-  type HistoryPage,
-} from '../historyQueries';
+import { selectHistoryPage, type HistoryFilter, type HistoryPage } from '../historyQueries';
+import { selectModeSessionCounts } from '../sessionCounts';
 import { deleteSession } from '../sessionRepository';
 
 const NO_FILTER = { profileId: null, modeId: null };
@@ -129,8 +125,14 @@ test("lists a profile's modes, most played first", async () => {
     buildRecord({ modeId: 'audio', profileId: OTHER_PROFILE_ID }),
   ]);
 
-  expect(await selectHistoryModes(sql, PROFILE_ID)).toEqual([
-    { modeId: 'preset.crab-back', sessionCount: 2 },
-    { modeId: 'classic', sessionCount: 1 },
+  expect([...(await selectModeSessionCounts(sql, PROFILE_ID))]).toEqual([
+    ['preset.crab-back', 2],
+    ['classic', 1],
   ]);
+});
+
+test("sums a mode's sessions over every profile", async () => {
+  const sql = await storeSessions([buildRecord(), buildRecord({ profileId: OTHER_PROFILE_ID })]);
+
+  expect([...(await selectModeSessionCounts(sql, null))]).toEqual([['classic', 2]]);
 });

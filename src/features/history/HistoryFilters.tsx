@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { FilterChip } from '@/components/FilterChip';
 import { SPACING } from '@/components/theme/metrics';
-import { selectHistoryModes, type HistoryFilter } from '@/data/historyQueries';
+import type { HistoryFilter } from '@/data/historyQueries';
+import { selectModeSessionCounts } from '@/data/sessionCounts';
 import { getMode } from '@/domain/modes';
 import { historyStrings } from '@/i18n/historyStrings';
 import { useProfiles } from '@/state/selectors';
@@ -17,13 +18,12 @@ interface HistoryFiltersProps {
 export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactElement {
   const { profileId, modeId } = filter;
   const profiles = useProfiles();
-  const modeQuery = useQuery(useCallback((sql) => selectHistoryModes(sql, profileId), [profileId]));
-  const playedModes = modeQuery.status === 'success' ? modeQuery.data : [];
+  const modeQuery = useQuery(
+    useCallback((sql) => selectModeSessionCounts(sql, profileId), [profileId]),
+  );
+  const sessionCounts = new Map(modeQuery.status === 'success' ? modeQuery.data : []);
   // The selected mode stays an option when this profile has no session of it.
-  const modes =
-    modeId === null || playedModes.some((mode) => mode.modeId === modeId)
-      ? playedModes
-      : [...playedModes, { modeId, sessionCount: 0 }];
+  if (modeId !== null && !sessionCounts.has(modeId)) sessionCounts.set(modeId, 0);
 
   return (
     <View style={styles.filters}>
@@ -43,10 +43,10 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
         label={historyStrings.modeFilter}
         options={[
           { value: null, label: historyStrings.allModes },
-          ...modes.map((mode) => ({
-            value: mode.modeId,
-            label: getMode(mode.modeId).name,
-            detail: historyStrings.sessionCount(mode.sessionCount),
+          ...[...sessionCounts].map(([value, sessionCount]) => ({
+            value,
+            label: getMode(value).name,
+            detail: historyStrings.sessionCount(sessionCount),
           })),
         ]}
         value={modeId}
