@@ -6,6 +6,8 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/{src,dev,test,scripts,modules,plugins}/**/*.test.{ts,tsx}'],
+  // Merged with the preset's transforms, which omit the `.mjs` extension that d3 uses.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     expoPattern.replace('(?!(', '(?!(d3-|internmap|@shopify|'),
     ...otherPatterns,

@@ -1,11 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/components/theme/metrics';
-
-import { useCardContentWidth } from './useCardContentWidth';
+import { useScaledCardWidth } from '@/components/useCardContentWidth';
 
 /** The room for a title beside the longest readout, at the default text size. */
 const MIN_ROW_WIDTH = 310;
@@ -17,7 +16,7 @@ interface TitledCardProps extends PropsWithChildren {
 
 export function TitledCard({ title, caption, children }: TitledCardProps): ReactElement {
   // Independent of the caption, so that a chart does not move under the finger that changes it.
-  const isRow = useCardContentWidth() >= MIN_ROW_WIDTH * useWindowDimensions().fontScale;
+  const isRow = useScaledCardWidth() >= MIN_ROW_WIDTH;
   return (
     <Card style={styles.card}>
       <View style={isRow && styles.row}>

@@ -6,6 +6,7 @@ import { CardSegment } from '@/components/CardSegment';
 import { EmptyState } from '@/components/EmptyState';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SPACING } from '@/components/theme/metrics';
+import { useScaledCardWidth } from '@/components/useCardContentWidth';
 import { useListContentStyle } from '@/components/useListContentStyle';
 import { findMistakes } from '@/domain/mistakes';
 import { getTrialSequence, type SessionRecord } from '@/domain/session';
@@ -13,10 +14,10 @@ import type { Trial } from '@/domain/trials';
 import { sessionDetailStrings } from '@/i18n/sessionDetailStrings';
 import { getStreamName } from '@/i18n/streamStrings';
 
+import { getLogLayout } from './detailLayout';
 import { SummaryCard } from './SummaryCard';
 import { buildLogCells } from './trialLog';
 import { TrialHeaderRow, TrialRow } from './TrialRow';
-import { useDetailLayout } from './useDetailLayout';
 
 /** The summary and the trial log. A row's cells are built only when it scrolls into view. */
 export function SessionDetail({ record }: { record: SessionRecord }): ReactElement {
@@ -24,7 +25,7 @@ export function SessionDetail({ record }: { record: SessionRecord }): ReactEleme
   const sequence = useMemo(() => getTrialSequence(record), [record]);
   const mistakes = useMemo(() => findMistakes(sequence), [sequence]);
   const { mode } = sequence;
-  const { logLayout: layout, hasStatisticsTable } = useDetailLayout(mode.streams.length);
+  const layout = getLogLayout(useScaledCardWidth(), mode.streams, settings.soundSetId);
   const contentStyle = useListContentStyle();
   const [isMistakesOnly, setIsMistakesOnly] = useState(false);
   const mistakeTrialIndexes = new Set(mistakes.map(({ trialIndex }) => trialIndex));
@@ -41,7 +42,7 @@ export function SessionDetail({ record }: { record: SessionRecord }): ReactEleme
         <TrialRow
           trialIndex={trial.index}
           cells={isFiltered ? cells.filter(({ explanation }) => explanation !== null) : cells}
-          gridSize={settings.gridSize}
+          settings={settings}
           layout={layout}
         />
       </CardSegment>
@@ -51,7 +52,7 @@ export function SessionDetail({ record }: { record: SessionRecord }): ReactEleme
   const header = (
     <>
       <View style={styles.summary}>
-        <SummaryCard record={record} hasStatisticsTable={hasStatisticsTable} />
+        <SummaryCard record={record} />
         <SegmentedControl
           label={sessionDetailStrings.logFilter}
           options={[

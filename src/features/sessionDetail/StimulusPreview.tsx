@@ -4,23 +4,24 @@ import { View } from 'react-native';
 import { MiniGrid } from '@/components/stimuli/MiniGrid';
 import { StimulusTile, TILE_RADIUS_RATIO } from '@/components/stimuli/StimulusTile';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/components/theme/metrics';
 import { createStylesHook, useTheme } from '@/components/theme/theme';
+import { useTextScale } from '@/components/useCardContentWidth';
 import { STREAM_MODALITIES } from '@/domain/modality';
+import type { ModeSettings } from '@/domain/modeSettings';
 
+import { getStimulusWidth, PREVIEW_SIZE } from './detailLayout';
 import type { LogCell } from './trialLog';
-
-export const PREVIEW_SIZE = 28;
 
 interface StimulusPreviewProps {
   cell: LogCell;
-  gridSize: number;
+  settings: ModeSettings;
 }
 
 /** What the trial presented on the cell's stream. */
-export function StimulusPreview({ cell, gridSize }: StimulusPreviewProps): ReactElement {
+export function StimulusPreview({ cell, settings }: StimulusPreviewProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const textScale = useTextScale();
   const { stream, value, stimulusText, outcome } = cell;
   const isScored = outcome !== null;
   switch (stream === 'arithmetic' ? stream : STREAM_MODALITIES[stream]) {
@@ -28,7 +29,7 @@ export function StimulusPreview({ cell, gridSize }: StimulusPreviewProps): React
       return (
         <MiniGrid
           size={PREVIEW_SIZE}
-          gridSize={gridSize}
+          gridSize={settings.gridSize}
           cellColor={colors.border}
           litCells={{ [value]: isScored ? colors.primary : colors.textSecondary }}
         />
@@ -51,7 +52,11 @@ export function StimulusPreview({ cell, gridSize }: StimulusPreviewProps): React
           variant="label"
           weight="semibold"
           color={isScored ? 'text' : 'textSecondary'}
-          style={styles.text}
+          // The width of the widest value aligns the badges of a column.
+          style={[
+            styles.text,
+            { minWidth: getStimulusWidth(stream, settings.soundSetId) * textScale },
+          ]}
         >
           {stimulusText}
         </Text>
@@ -66,5 +71,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: PREVIEW_SIZE * TILE_RADIUS_RATIO,
   },
-  text: { minWidth: SPACING.lg, lineHeight: PREVIEW_SIZE },
+  text: { lineHeight: PREVIEW_SIZE },
 }));

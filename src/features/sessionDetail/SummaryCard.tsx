@@ -11,6 +11,7 @@ import type { Session, SessionRecord } from '@/domain/session';
 import { commonStrings } from '@/i18n/commonStrings';
 import { formatCount, formatDuration, joinDetails } from '@/i18n/format';
 import { summarizeMistakes } from '@/i18n/mistakeSummary';
+import { preventLineBreaks } from '@/i18n/preventLineBreaks';
 import { formatSessionStart } from '@/i18n/sessionDescription';
 import { sessionDetailStrings } from '@/i18n/sessionDetailStrings';
 import { useToday } from '@/state/contexts';
@@ -18,10 +19,9 @@ import { useProfiles } from '@/state/selectors';
 import { useLocaleSettings } from '@/state/useLocaleSettings';
 
 import { getDetailHeadings } from './detailHeadings';
-import { preventLineBreaks } from './preventLineBreaks';
 import { listSessionSettings } from './sessionSettings';
 import { buildStreamMetrics } from './streamMetrics';
-import { StreamList, StreamTable } from './StreamStatistics';
+import { StreamStatistics } from './StreamStatistics';
 import { TermsSheet } from './TermsSheet';
 
 function LevelChangeBadge({ session }: { session: Session }): ReactElement | null {
@@ -77,18 +77,12 @@ function Overview({ record }: { record: SessionRecord }): ReactElement {
   );
 }
 
-interface SummaryCardProps {
-  record: SessionRecord;
-  hasStatisticsTable: boolean;
-}
-
-export function SummaryCard({ record, hasStatisticsTable }: SummaryCardProps): ReactElement {
-  const streams = buildStreamMetrics(record);
+export function SummaryCard({ record }: { record: SessionRecord }): ReactElement {
   return (
     <ListCard>
       <Overview record={record} />
       <View style={styles.section}>
-        {hasStatisticsTable ? <StreamTable streams={streams} /> : <StreamList streams={streams} />}
+        <StreamStatistics streams={buildStreamMetrics(record)} />
       </View>
       <View style={[styles.section, styles.settings]}>
         {listSessionSettings(record.session).map(({ name, value }) => (

@@ -4,12 +4,14 @@ import { StyleSheet, View, type FlexStyle } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/components/theme/metrics';
+import { useTextScale } from '@/components/useCardContentWidth';
+import type { ModeSettings } from '@/domain/modeSettings';
 import type { Outcome } from '@/domain/scoring';
 import { sessionDetailStrings } from '@/i18n/sessionDetailStrings';
 
-import { PREVIEW_SIZE, StimulusPreview } from './StimulusPreview';
+import { PREVIEW_SIZE, TRIAL_NUMBER_WIDTH, type LogLayout } from './detailLayout';
+import { StimulusPreview } from './StimulusPreview';
 import { getLogRowLabel, type LogCell } from './trialLog';
-import type { LogLayout } from './useDetailLayout';
 
 const { outcomeBadges, trialNumberHeader } = sessionDetailStrings;
 
@@ -24,13 +26,17 @@ function getColumnStyle({ columnCount }: LogLayout): FlexStyle {
   return { width: `${Math.floor(100 / columnCount)}%`, paddingRight: SPACING.xs };
 }
 
+function useNumberColumnStyle(): FlexStyle {
+  return { width: TRIAL_NUMBER_WIDTH * useTextScale() };
+}
+
 interface TrialCellProps {
   cell: LogCell;
-  gridSize: number;
+  settings: ModeSettings;
   layout: LogLayout;
 }
 
-function TrialCell({ cell, gridSize, layout }: TrialCellProps): ReactElement {
+function TrialCell({ cell, settings, layout }: TrialCellProps): ReactElement {
   const badge = cell.outcome && OUTCOME_BADGES[cell.outcome];
   return (
     <View style={[styles.cell, getColumnStyle(layout)]}>
@@ -40,7 +46,7 @@ function TrialCell({ cell, gridSize, layout }: TrialCellProps): ReactElement {
         </Text>
       )}
       <View style={layout.isStacked ? styles.stacked : styles.inline}>
-        <StimulusPreview cell={cell} gridSize={gridSize} />
+        <StimulusPreview cell={cell} settings={settings} />
         {badge && <Badge {...badge} />}
       </View>
       {cell.reactionTime !== null && (
@@ -70,14 +76,15 @@ function Explanation({ cell }: { cell: LogCell }): ReactElement {
 interface TrialRowProps {
   trialIndex: number;
   cells: readonly LogCell[];
-  gridSize: number;
+  settings: ModeSettings;
   layout: LogLayout;
 }
 
-export function TrialRow({ trialIndex, cells, gridSize, layout }: TrialRowProps): ReactElement {
+export function TrialRow({ trialIndex, cells, settings, layout }: TrialRowProps): ReactElement {
+  const numberStyle = useNumberColumnStyle();
   return (
     <View accessible aria-label={getLogRowLabel(trialIndex, cells)} style={styles.row}>
-      <View style={[layout.isTable && styles.centeredNumber, { width: layout.trialNumberWidth }]}>
+      <View style={[layout.isTable && styles.centeredNumber, numberStyle]}>
         <Text variant="caption" color="textSecondary" isTabular>
           {trialIndex + 1}
         </Text>
@@ -85,7 +92,7 @@ export function TrialRow({ trialIndex, cells, gridSize, layout }: TrialRowProps)
       <View style={styles.content}>
         <View style={styles.cells}>
           {cells.map((cell) => (
-            <TrialCell key={cell.stream} cell={cell} gridSize={gridSize} layout={layout} />
+            <TrialCell key={cell.stream} cell={cell} settings={settings} layout={layout} />
           ))}
         </View>
         {cells.map(
@@ -103,9 +110,10 @@ interface TrialHeaderRowProps {
 
 /** Hidden from screen readers, because each row's label names its streams. */
 export function TrialHeaderRow({ streamNames, layout }: TrialHeaderRowProps): ReactElement {
+  const numberStyle = useNumberColumnStyle();
   return (
     <View aria-hidden style={styles.row}>
-      <Text variant="caption" color="textSecondary" style={{ width: layout.trialNumberWidth }}>
+      <Text variant="caption" color="textSecondary" style={numberStyle}>
         {trialNumberHeader}
       </Text>
       <View style={[styles.content, styles.cells]}>

@@ -236,3 +236,21 @@ describe('updates', () => {
     expect(screen.getByLabelText('Sessions: 3')).toBeOnTheScreen();
   });
 });
+
+describe('with a wrong device clock', () => {
+  test('all time includes sessions dated decades before and after today', async () => {
+    await renderProgress({ sessions: [buildSession(21_000), buildSession(-80_000)] });
+
+    await pressControl('All', 'radio');
+
+    expect(getLevelChart()).toHaveAccessibleName(/over 2 training days/);
+  });
+
+  test('the sessions stay available after a reset to 1970', async () => {
+    await renderProgress({ nowMs: 0 });
+
+    await pressControl('Show all time');
+
+    expect(screen.getByLabelText('Sessions: 4')).toBeOnTheScreen();
+  });
+});

@@ -78,7 +78,7 @@ test('keeps every coordinate inside the plot', () => {
 
       const coordinates = Object.values(layOutCharts(days, 'all'))
         .flatMap((layout) => [layout.linePath, layout.secondaryPath, layout.densePath])
-        .flatMap((path) => path.split(/[ML]/).filter(Boolean))
+        .flatMap((path) => path.split(/[MLZ]/).filter(Boolean))
         .map((pair) => pair.split(',').map(Number));
 
       const isInside = ([x, y]: number[]) => x > 0 && x < WIDTH && y > 0 && y < PLOT_HEIGHT;

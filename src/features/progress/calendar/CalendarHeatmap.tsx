@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/components/theme/theme';
+import { useCardContentWidth } from '@/components/useCardContentWidth';
 import { getElement } from '@/domain/arrays';
 import { clampToLimit } from '@/domain/limits';
 import type { LocalDate } from '@/domain/localDate';
@@ -11,7 +12,6 @@ import { useLocaleSettings } from '@/state/useLocaleSettings';
 
 import { AXIS_LABEL_HEIGHT, useAxisFontScale } from '../AxisLabel';
 import { ReadoutArea } from '../ReadoutArea';
-import { useCardContentWidth } from '../useCardContentWidth';
 import { CalendarGrid } from './CalendarGrid';
 import { CalendarHeader } from './CalendarHeader';
 import { findDayIndex, getCalendarMetrics, getCellPosition } from './calendarMetrics';

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/components/theme/metrics';
 import { createStylesHook, useTheme } from '@/components/theme/theme';
+import { useCardContentWidth } from '@/components/useCardContentWidth';
 import { getElement } from '@/domain/arrays';
 import { clampToLimit } from '@/domain/limits';
 
 import { AXIS_LABEL_HEIGHT, useAxisFontScale } from '../AxisLabel';
 import { ReadoutArea } from '../ReadoutArea';
-import { useCardContentWidth } from '../useCardContentWidth';
 import { ChartAxes } from './ChartAxes';
 import { layOutChart, PLOT_HEIGHT, PLOT_INSET } from './chartLayout';
 import type { ChartModel } from './chartModel';
@@ -52,7 +52,7 @@ export function LineChart({
       readout={readout}
       height={PLOT_HEIGHT + SPACING.xs + AXIS_LABEL_HEIGHT * fontScale}
       onTouch={({ x }) =>
-        onSelect(findNearestIndex(chart.points, layout.inverseDayScale(x - plotLeft)))
+        onSelect(findNearestIndex(chart.points, layout.dayScale.invert(x - plotLeft)))
       }
       onStep={(step) =>
         onSelect(clampToLimit(selectedIndex + step, { min: 0, max: chart.points.length - 1 }))

@@ -1,9 +1,11 @@
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { area, line } from 'd3-shape';
+
 import { getElement } from '@/domain/arrays';
 import { getDayNumber } from '@/domain/localDate';
 
 import type { ChartModel } from './chartModel';
 import { countPoints, getTrend, keepExtremes, splitAtGaps, type ChartPoint } from './chartSeries';
-import { createLinearScale, type Scale } from './linearScale';
 
 export const PLOT_HEIGHT = 140;
 
@@ -13,15 +15,16 @@ export const PLOT_INSET = 8;
 /** With more points than this, markers would touch each other. */
 const MAX_MARKER_COUNT = 14;
 
+/** Tenths of a pixel keep a path short. */
+const PATH_DIGIT_COUNT = 1;
+
 /** Coordinates and SVG path data. */
 export interface ChartLayout {
   width: number;
   /** From a day number to x. */
-  dayScale: Scale;
-  /** From x to a day number. */
-  inverseDayScale: Scale;
+  dayScale: ScaleLinear<number, number>;
   /** From a value to y. */
-  valueScale: Scale;
+  valueScale: ScaleLinear<number, number>;
   linePath: string;
   areaPath: string;
   secondaryPath: string;
@@ -46,37 +49,23 @@ function getMarkers(segments: readonly ChartPoint[][]): ChartPoint[] {
   return segments.filter((segment) => isShort || segment.length === 1).flat();
 }
 
-/** Rounds to tenths of a pixel, which keeps a path short. */
-function formatPosition(x: number, y: number): string {
-  return `${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`;
-}
-
-/** The outline of the area between `segment` and the bottom of the value axis. */
-function closeSegment(segment: readonly ChartPoint[], bottomValue: number): ChartPoint[] {
-  return [
-    { ...getElement(segment, 0), value: bottomValue },
-    ...segment,
-    { ...getElement(segment, segment.length - 1), value: bottomValue },
-  ];
-}
-
 export function layOutChart(chart: ChartModel, width: number): ChartLayout {
   const { interval, valueTicks, points, isDense } = chart;
-  const dayExtent = [getDayNumber(interval.firstDate), getDayNumber(interval.lastDate)] as const;
-  const xExtent = [PLOT_INSET, width - PLOT_INSET] as const;
-  const axisDayCount = dayExtent[1] - dayExtent[0] + 1;
+  const firstDayNumber = getDayNumber(interval.firstDate);
+  const lastDayNumber = getDayNumber(interval.lastDate);
+  const axisDayCount = lastDayNumber - firstDayNumber + 1;
   const daysPerPixel = Math.ceil(axisDayCount / width);
-  const bottomValue = getElement(valueTicks, 0).value;
-  const topValue = getElement(valueTicks, valueTicks.length - 1).value;
-  const dayScale = createLinearScale(dayExtent, xExtent);
-  const valueScale = createLinearScale(
-    [bottomValue, topValue],
-    [PLOT_HEIGHT - PLOT_INSET, PLOT_INSET],
+  const bottomY = PLOT_HEIGHT - PLOT_INSET;
+  const dayScale = scaleLinear([firstDayNumber, lastDayNumber], [PLOT_INSET, width - PLOT_INSET]);
+  const valueScale = scaleLinear(
+    [getElement(valueTicks, 0).value, getElement(valueTicks, valueTicks.length - 1).value],
+    [bottomY, PLOT_INSET],
   );
-  const formatPoint = ({ dayNumber, value }: ChartPoint): string =>
-    formatPosition(dayScale(dayNumber), valueScale(value));
-  const drawLines = (segments: ChartPoint[][]): string =>
-    segments.map((segment) => `M${segment.map(formatPoint).join('L')}`).join('');
+  const getX = (point: ChartPoint): number => dayScale(point.dayNumber);
+  const getY = (point: ChartPoint): number => valueScale(point.value);
+  const drawLine = line(getX, getY).digits(PATH_DIGIT_COUNT);
+  const drawArea = area(getX, bottomY, getY).digits(PATH_DIGIT_COUNT);
+  const drawLines = (segments: ChartPoint[][]): string => segments.map(drawLine).join('');
 
   const dailySegments = splitAtGaps(points, axisDayCount);
   const segments = isDense ? getTrend(dailySegments) : dailySegments;
@@ -84,10 +73,9 @@ export function layOutChart(chart: ChartModel, width: number): ChartLayout {
   return {
     width,
     dayScale,
-    inverseDayScale: createLinearScale(xExtent, dayExtent),
     valueScale,
     linePath: drawLines(segments),
-    areaPath: drawLines(segments.map((segment) => closeSegment(segment, bottomValue))),
+    areaPath: segments.map(drawArea).join(''),
     secondaryPath: drawLines(isDense ? getTrend(secondarySegments) : secondarySegments),
     densePath: isDense
       ? drawLines(dailySegments.map((segment) => keepExtremes(segment, daysPerPixel)))

@@ -1,5 +1,7 @@
+import { scaleLinear } from 'd3-scale';
+
 import { RAISE_THRESHOLD, LOW_SCORE_THRESHOLD } from '@/domain/adaptation';
-import { createRange, getElement } from '@/domain/arrays';
+import { getElement } from '@/domain/arrays';
 import { clampToLimit, LIMITS } from '@/domain/limits';
 import { getDayNumber } from '@/domain/localDate';
 import { getMeanN, getMeanPercent, type DailyTotals, type DateInterval } from '@/domain/progress';
@@ -40,9 +42,9 @@ function summarizePoints(points: readonly ChartPoint[]): ChartSummary {
 export function getLevelTicks(lowestN: number, highestN: number): number[] {
   const bottom = clampToLimit(Math.ceil(lowestN) - 1, LIMITS.n);
   const top = clampToLimit(highestN + 1, LIMITS.n);
-  const tickCount = top - bottom + 1;
-  if (tickCount > MAX_LEVEL_TICK_COUNT) return FULL_SCALE_LEVEL_TICKS;
-  return createRange(tickCount).map((index) => bottom + index);
+  const stepCount = top - bottom;
+  if (stepCount >= MAX_LEVEL_TICK_COUNT) return FULL_SCALE_LEVEL_TICKS;
+  return scaleLinear().domain([bottom, top]).ticks(stepCount);
 }
 
 /** `days` is ascending and not empty. */

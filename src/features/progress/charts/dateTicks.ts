@@ -18,7 +18,10 @@ function getTickFormat(dayCount: number): { pattern: string; labelWidth: number 
   return { pattern: 'MMM yyyy', labelWidth: 96 };
 }
 
-/** Evenly spaced dates that include both ends of `interval`, as many as fit in `width`. */
+/**
+ * Evenly spaced dates, as many as fit in `width`. They include both ends of `interval`, which the
+ * calendar-aligned ticks of a d3 time scale would omit.
+ */
 export function getDateTicks(interval: DateInterval, today: LocalDate, width: number): DateTick[] {
   const daySpan = getDayNumber(interval.lastDate) - getDayNumber(interval.firstDate);
   const { pattern, labelWidth } = getTickFormat(daySpan + 1);
