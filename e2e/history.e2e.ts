@@ -3,22 +3,39 @@ import { expect, test, type Page } from '@playwright/test';
 import { getSessionRows, swipeRowOpen } from './historyActions';
 
 /** Past the end of the first page. */
-const SCROLL_DISTANCE = 4200;
+const SCROLL_OFFSET = 4200;
 
-async function scrollList(page: Page, distance: number) {
-  await page.mouse.move(200, 500);
-  for (let scrolled = 0; scrolled < distance; scrolled += 600) {
-    await page.mouse.wheel(0, 600);
-    await page.waitForTimeout(150);
-  }
+function getScrollOffset(page: Page) {
+  return page.evaluate(() =>
+    Math.max(...[...document.querySelectorAll('div')].map(({ scrollTop }) => scrollTop)),
+  );
+}
+
+/** Repeats, because the list ends at the last loaded page until the next one arrives. */
+async function scrollListTo(page: Page, offset: number) {
+  await expect(async () => {
+    await getSessionRows(page)
+      .first()
+      .evaluate((row, scrollTop) => {
+        let list = row.parentElement!;
+        while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement!;
+        list.scrollTop = scrollTop;
+      }, offset);
+    expect(await getScrollOffset(page)).toBe(offset);
+  }).toPass();
 }
 
 /** Clicks by coordinates, because a locator's click may scroll, and recycled rows are unordered. */
-async function clickRowNear(page: Page, y: number) {
-  const centers = await getSessionRows(page).evaluateAll((rows) =>
-    rows.map((row) => row.getBoundingClientRect()).map(({ top, height }) => top + height / 2),
+async function clickRowBetween(page: Page, minY: number, maxY: number) {
+  const center = await page.waitForFunction(
+    ([min, max]) =>
+      [...document.querySelectorAll('[role=button][aria-label*="-back, "]')]
+        .map((row) => row.getBoundingClientRect())
+        .map(({ top, height }) => top + height / 2)
+        .find((y) => y >= min && y <= max),
+    [minY, maxY],
   );
-  await page.mouse.click(200, Math.min(...centers.filter((center) => center >= y)));
+  await page.mouse.click(200, (await center.jsonValue())!);
 }
 
 test('a swipe reveals Delete, which removes the session', async ({ page }) => {
@@ -51,19 +68,13 @@ test('dragging a second row closes the first, and opens no session', async ({ pa
 
 test('the list keeps its position on a later page after a deletion', async ({ page }) => {
   await page.goto('/history?sessions=200');
-  await getSessionRows(page).first().waitFor();
-  await scrollList(page, SCROLL_DISTANCE);
-  const getScrollOffset = () =>
-    page.evaluate(() =>
-      Math.max(...[...document.querySelectorAll('div')].map(({ scrollTop }) => scrollTop)),
-    );
-  await expect.poll(getScrollOffset).toBe(SCROLL_DISTANCE);
+  await scrollListTo(page, SCROLL_OFFSET);
   page.once('dialog', (dialog) => dialog.accept());
 
-  await clickRowNear(page, 500);
+  await clickRowBetween(page, 400, 600);
   await page.getByRole('button', { name: 'Delete session' }).click();
   await page.getByText('Session deleted').waitFor();
   await page.getByText('Session deleted').waitFor({ state: 'hidden' });
 
-  expect(await getScrollOffset()).toBe(SCROLL_DISTANCE);
+  expect(await getScrollOffset(page)).toBe(SCROLL_OFFSET);
 });

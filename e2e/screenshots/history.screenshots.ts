@@ -1,5 +1,6 @@
 import { test, type Page } from '@playwright/test';
 
+import { chooseFile, FIXTURE_BYTES } from '../backupActions';
 import { getSessionRows, swipeRowOpen } from '../historyActions';
 import { captureScreen } from './captureScreen';
 
@@ -62,12 +63,35 @@ test('classic detail', async ({ page }) => {
   await captureScreen(page, 'detail-terms');
 });
 
+/** The fixture's first session, with a response to every target and to nothing else. */
+function buildPerfectBackup() {
+  const file = JSON.parse(FIXTURE_BYTES.toString());
+  const session = { ...file.sessions[0], overall: 1, levelChange: 1 };
+  const { targets, responseMs } = session.trialLog;
+  for (const score of session.perStream) {
+    const { stream, hits, misses, falseAlarms, correctRejections } = score;
+    responseMs[stream] = Array.from({ length: session.trials }, (_, trialIndex) =>
+      targets[stream].includes(trialIndex) ? 600 : null,
+    );
+    Object.assign(score, {
+      hits: hits + misses,
+      misses: 0,
+      falseAlarms: 0,
+      correctRejections: correctRejections + falseAlarms,
+      score: 1,
+    });
+  }
+  return { id: session.id, bytes: Buffer.from(JSON.stringify({ ...file, sessions: [session] })) };
+}
+
+// Imported, since the list may not render a row of a perfect session in the sample data.
 test('detail without mistakes', async ({ page }) => {
-  await page.goto('/history?sessions=200');
-  await page
-    .getByRole('button', { name: /, 100%/ })
-    .first()
-    .click();
+  const { id, bytes } = buildPerfectBackup();
+  await page.goto('/settings/backup?premium=1&sessions=0');
+  await chooseFile(page, bytes);
+  await page.getByRole('button', { name: 'Merge', exact: true }).click();
+  await page.getByText('Added 2 profiles').waitFor();
+  await page.goto(`/history/${id}`);
   await page.getByRole('radio', { name: /^Mistakes/ }).click();
   await scrollToLog(page);
   await captureScreen(page, 'detail-no-mistakes');
@@ -90,4 +114,16 @@ test('detail not found', async ({ page }) => {
   await page.goto('/history/unknown?sessions=0');
   await page.getByText('Session not found').waitFor();
   await captureScreen(page, 'detail-not-found');
+});
+
+test('history that is loading', async ({ page }) => {
+  await page.goto('/history?sessions=2&stallSql=session_key DESC');
+  await page.getByLabel('Loading').waitFor();
+  await captureScreen(page, 'history-loading');
+});
+
+test('history that fails to load', async ({ page }) => {
+  await page.goto('/history?sessions=2&failSql=session_key DESC');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'history-error');
 });

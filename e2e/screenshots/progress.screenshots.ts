@@ -71,3 +71,9 @@ test('progress without sessions', async ({ page }) => {
   await page.getByText('Your progress starts here').waitFor();
   await captureScreen(page, 'progress-empty');
 });
+
+test('progress that fails to load', async ({ page }) => {
+  await page.goto('/progress?sessions=2&failSql=sum(false_alarms)');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'progress-error');
+});

@@ -37,12 +37,13 @@ interface StreamComparison extends StreamTotals {
   isWeakest: boolean;
 }
 
-/** The dates whose sessions count. Includes tomorrow, which travel westward can put in the past. */
+/**
+ * The dates whose sessions count. A range includes tomorrow, which travel westward can put in the
+ * past. All time includes every date, also those that a wrong device clock has recorded.
+ */
 export function getSessionInterval(range: ProgressRange, today: LocalDate): DateInterval {
-  return {
-    firstDate: range === 'all' ? '0000-01-01' : shiftLocalDate(today, 1 - range),
-    lastDate: shiftLocalDate(today, 1),
-  };
+  if (range === 'all') return { firstDate: '0000-01-01', lastDate: '9999-12-31' };
+  return { firstDate: shiftLocalDate(today, 1 - range), lastDate: shiftLocalDate(today, 1) };
 }
 
 /** The date axis for ascending `days`. All time spans at least the shortest range. */

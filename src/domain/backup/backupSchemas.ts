@@ -6,10 +6,10 @@ import { isModeId } from '../modes';
 import { modeSettingsSchema } from '../modeSettings';
 import { profileNameSchema } from '../profile';
 
-/** Wide enough for a device with a wrong clock, and narrow enough for a chart's date axis. */
-const TIME_LIMIT_MS = { min: Date.UTC(1970, 0), max: Date.UTC(2200, 0) };
+/** Wider than any device clock: 64-bit nanoseconds since 1970, in any time zone, end in 2262. */
+const TIME_LIMIT_MS = { min: Date.UTC(1900, 0), max: Date.UTC(3000, 0) };
 
-/** The longest settings give 800 s. The rest is a margin for late timers. */
+/** The longest settings give 800 s. The rest is a margin for files from other tools. */
 const DURATION_LIMIT_MS = { min: 0, max: 86_400_000 };
 
 const idSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());

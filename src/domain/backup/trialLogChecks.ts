@@ -27,7 +27,7 @@ function hasValidStimuli({ modeId, trials, settings, trialLog }: SessionFields):
   });
 }
 
-/** A late timer can stretch a trial by up to one interval. A longer stall pauses the session. */
+/** The app records less than `intervalMs`. The format allows one more interval, for a late timer. */
 function hasValidResponses({ modeId, n, trials, settings, trialLog }: SessionFields): boolean {
   const maxMs = 2 * settings.intervalMs;
   return getMode(modeId).streams.every((stream) =>
@@ -39,7 +39,7 @@ function hasValidResponses({ modeId, n, trials, settings, trialLog }: SessionFie
   );
 }
 
-/** An answer needs a response time. The reverse does not hold, since an entry can be deleted. */
+/** An answer needs a response time. The format allows the reverse, for a deleted entry. */
 function hasValidAnswers({ modeId, trials, trialLog }: SessionFields): boolean {
   if (!getMode(modeId).streams.includes('arithmetic')) return true;
   const responseMs = trialLog.responseMs.arithmetic as unknown[];

@@ -1,7 +1,9 @@
+import { FIXTURE_TEXT } from '@test/backupFiles';
 import { buildProfile, buildSessionResult, getTimeDaysAgo, OTHER_PROFILE_ID } from '@test/builders';
 import { advanceTime, answerDialog, pressControl, renderApp } from '@test/renderApp';
 import { buildScriptedSession, LETTERS, SCRIPTED_SESSION_ID } from '@test/scriptedSession';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { HISTORY_PAGE_SIZE } from '@/data/historyQueries';
 import { createRange } from '@/domain/arrays';
@@ -114,6 +116,42 @@ describe('filters', () => {
     await pressControl('Show all sessions');
 
     expect(queryRows()).toHaveLength(3);
+  });
+});
+
+describe('a covered list updates', () => {
+  async function navigate(navigation: () => void) {
+    act(navigation);
+    await advanceTime();
+    await advanceTime();
+  }
+
+  test('after an import', async () => {
+    const profiles = [buildProfile({ id: JSON.parse(FIXTURE_TEXT).profiles[0].id })];
+    const services = await renderApp({ url: '/history', isPremium: true, profiles });
+    services.fileTransfer.setFileChoice({ content: FIXTURE_TEXT });
+
+    await navigate(() => router.push('/settings/backup'));
+    await pressControl(/^Choose a file/);
+    await pressControl('Merge');
+    await navigate(router.back);
+
+    expect(queryRows()).toHaveLength(3);
+  });
+
+  test('after a profile switch', async () => {
+    await renderApp({
+      url: '/history',
+      isPremium: true,
+      profiles: [buildProfile(), OTHER_PROFILE],
+      sessions: [buildSessionResult()],
+    });
+
+    await navigate(() => router.push('/profiles'));
+    await pressControl(/^Evening,/, 'radio');
+    await navigate(router.back);
+
+    expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
   });
 });
 
