@@ -73,13 +73,13 @@ function toPurchaseResult(
 
 async function restorePurchases(store: StoreBillingModule): Promise<RestoreResult> {
   const syncStatus = await store.synchronizeTransactions().catch(() => 'error' as const);
-  if (syncStatus === 'cancelled') return { status: 'cancelled' };
-
   const grant = findGrant(await store.queryTransactions(PREMIUM_PRODUCT_ID));
   if (grant) return { status: 'success', grants: [grant] };
-  // Both stores answer from a cache, so an empty list is reliable only if the store is reachable.
-  const isReliable = syncStatus === 'completed' && (await isStoreReachable(store));
-  return isReliable ? { status: 'success', grants: [] } : { status: 'error' };
+
+  // Offline, both stores answer from a cache, and `AppStore.sync()` throws `userCancelled`:
+  // https://developer.apple.com/forums/thread/692177
+  if (syncStatus === 'error' || !(await isStoreReachable(store))) return { status: 'error' };
+  return syncStatus === 'cancelled' ? { status: 'cancelled' } : { status: 'success', grants: [] };
 }
 
 async function getOwnership(store: StoreBillingModule): Promise<Ownership> {

@@ -131,6 +131,14 @@ describe('restore', () => {
     expect(await billing.restore()).toEqual({ status: 'cancelled' });
   });
 
+  it('returns an error for a cancellation that StoreKit reports while offline', async () => {
+    const { billing } = createBilling({
+      synchronizeTransactions: resolveWith('cancelled'),
+      queryProducts: rejectWithStoreError(),
+    });
+    expect(await billing.restore()).toEqual({ status: 'error' });
+  });
+
   it.each(['synchronizeTransactions', 'queryTransactions', 'queryProducts'])(
     'returns an error instead of an empty list when %s fails',
     async (method) => {
