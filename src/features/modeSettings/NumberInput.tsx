@@ -2,15 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/components/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/components/theme/metrics';
 import { createStylesHook, useTheme } from '@/components/theme/theme';
 import { FONT_FAMILIES, TEXT_STYLES } from '@/components/theme/typography';
 import type { FieldUnit } from '@/domain/settingsDraft';
 import { modeSettingsStrings } from '@/i18n/modeSettingsStrings';
 
-/** The widest input that leaves a row on one line on a 320 pt screen. */
-const INPUT_WIDTH = 58;
-const SUFFIX_WIDTH = 14;
+/** At the default text size. The narrow layout keeps a row on one line in a 320 pt window. */
+const LAYOUTS = {
+  narrow: { width: 54, margin: SPACING.xs },
+  regular: { width: 64, margin: SPACING.sm },
+};
+const MIN_REGULAR_WINDOW_WIDTH = 360;
+const SUFFIX_WIDTH = 12;
 const MAX_FONT_SCALE = 2;
 
 interface NumberInputProps {
@@ -33,7 +37,9 @@ export function NumberInput({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const dimensions = useWindowDimensions();
+  const fontScale = Math.min(Math.max(dimensions.fontScale, 1), MAX_FONT_SCALE);
+  const layout = dimensions.width < MIN_REGULAR_WINDOW_WIDTH ? LAYOUTS.narrow : LAYOUTS.regular;
   const { suffix } = modeSettingsStrings.units[unit];
 
   function changeFocus(hasFocus: boolean): void {
@@ -42,7 +48,7 @@ export function NumberInput({
   }
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, { marginHorizontal: layout.margin }]}>
       <TextInput
         aria-label={label}
         accessibilityHint={error}
@@ -58,7 +64,7 @@ export function NumberInput({
         onBlur={() => changeFocus(false)}
         style={[
           styles.input,
-          { width: INPUT_WIDTH * fontScale, paddingRight: suffix ? SUFFIX_WIDTH * fontScale : 0 },
+          { width: layout.width * fontScale, paddingRight: suffix ? SUFFIX_WIDTH * fontScale : 0 },
           isFocused && styles.focused,
           error !== undefined && styles.invalid,
         ]}
@@ -71,7 +77,7 @@ export function NumberInput({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  field: { justifyContent: 'center', marginHorizontal: 2 },
+  field: { justifyContent: 'center' },
   input: {
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 0,
@@ -87,5 +93,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger, color: colors.danger },
-  suffix: { position: 'absolute', right: 8, pointerEvents: 'none' },
+  suffix: { position: 'absolute', right: 6, pointerEvents: 'none' },
 }));

@@ -1,5 +1,5 @@
 import { use, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { StepperRow } from '@/components/StepperRow';
 import {
@@ -38,6 +38,13 @@ export function NumberRow({ field, hint, draft, onEdit }: NumberRowProps): React
     else if (focusedRowRef.current === rowRef.current) focusedRowRef.current = null;
   }
 
+  function stepValue(direction: -1 | 1): void {
+    const text = stepField(draft, field, direction);
+    onEdit({ [field]: text });
+    // The screen reader's focus stays on the button, so it would not read the new value.
+    AccessibilityInfo.announceForAccessibility(text + modeSettingsStrings.units[unit].suffix);
+  }
+
   return (
     <View ref={rowRef} collapsable={false}>
       <StepperRow
@@ -46,7 +53,7 @@ export function NumberRow({ field, hint, draft, onEdit }: NumberRowProps): React
         error={error}
         canDecrease={value > min}
         canIncrease={Number.isNaN(value) || value < max}
-        onStep={(direction) => onEdit({ [field]: stepField(draft, field, direction) })}
+        onStep={stepValue}
       >
         <NumberInput
           label={modeSettingsStrings.fieldLabel(field, unit)}

@@ -56,7 +56,7 @@ export function NameField({
         autoComplete="off"
         autoCorrect={false}
         keyboardAppearance={scheme}
-        selectionColor={colors.primary}
+        cursorColor={colors.primary}
         maxFontSizeMultiplier={2}
         style={[styles.input, errorMessage !== null && styles.invalid]}
       />
@@ -87,8 +87,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.primary,
     borderRadius: RADIUS.control,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     backgroundColor: colors.surface,
     color: colors.text,
     fontFamily: FONT_FAMILIES.regular,

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { StepperRow } from '@/components/StepperRow';
 import { Text } from '@/components/Text';
@@ -11,15 +12,21 @@ interface DailyGoalRowProps {
 }
 
 export function DailyGoalRow({ dailyGoal, onChange }: DailyGoalRowProps): ReactElement {
+  function stepGoal(direction: -1 | 1): void {
+    onChange(dailyGoal + direction);
+    // VoiceOver has no live regions.
+    AccessibilityInfo.announceForAccessibility(String(dailyGoal + direction));
+  }
+
   return (
     <StepperRow
       title={settingsStrings.dailyGoal}
       hint={settingsStrings.dailyGoalHint}
       canDecrease={dailyGoal > LIMITS.dailyGoal.min}
       canIncrease={dailyGoal < LIMITS.dailyGoal.max}
-      onStep={(direction) => onChange(dailyGoal + direction)}
+      onStep={stepGoal}
     >
-      <Text variant="label" weight="semibold" isTabular aria-live="polite">
+      <Text variant="label" weight="semibold" isTabular>
         {dailyGoal}
       </Text>
     </StepperRow>

@@ -1,10 +1,11 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/components/theme/metrics';
 import { useTheme } from '@/components/theme/theme';
+import { clampToLimit, LIMITS } from '@/domain/limits';
 import { settingsStrings } from '@/i18n/settingsStrings';
 import { useActiveProfile } from '@/state/selectors';
 import { useSoundPreview } from '@/state/useSoundPreview';
@@ -16,35 +17,51 @@ interface VolumeRowProps {
   onChange: (volume: number) => void;
 }
 
+/** Screen readers adjust the row, because on iOS the slider's host view hides the native control. */
 export function VolumeRow({ volume, onChange }: VolumeRowProps): ReactElement {
   const { colors } = useTheme();
   const { soundSetId } = useActiveProfile().settings;
   const { playClips } = useSoundPreview();
   // The native slider reports 32-bit floats, which hold whole percentages exactly.
   const volumePercent = Math.round(volume * 100);
+  const valueText = volume === 0 ? settingsStrings.muted : `${volumePercent}%`;
+
+  function stepVolume({ nativeEvent }: AccessibilityActionEvent): void {
+    const step = nativeEvent.actionName === 'increment' ? STEP_PERCENT : -STEP_PERCENT;
+    onChange(clampToLimit((volumePercent + step) / 100, LIMITS.volume));
+  }
 
   return (
-    <View style={styles.row}>
+    <View
+      accessible
+      // iOS derives the adjustable trait from this name only, and not from `role="slider"`.
+      accessibilityRole="adjustable"
+      aria-label={settingsStrings.volume}
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={stepVolume}
+      style={styles.row}
+    >
       <View style={styles.texts}>
         <Text variant="label">{settingsStrings.volume}</Text>
         <Text variant="caption" color={volume === 0 ? 'warning' : 'textSecondary'} isTabular>
-          {volume === 0 ? settingsStrings.muted : `${volumePercent}%`}
+          {valueText}
         </Text>
       </View>
-      <Slider
-        aria-label={settingsStrings.volume}
-        tapToSeek
-        maximumValue={100}
-        step={STEP_PERCENT}
-        value={volumePercent}
-        // A screen reader changes the value without completing a slide, so each step is saved.
-        onValueChange={(percent) => percent !== volumePercent && onChange(percent / 100)}
-        onSlidingComplete={(percent) => playClips([{ soundSetId, clipIndex: 0 }], percent / 100)}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.textSecondary}
-        thumbTintColor={Platform.OS === 'ios' ? undefined : colors.primary}
-        style={styles.slider}
-      />
+      <View aria-hidden style={styles.track}>
+        <Slider
+          tapToSeek
+          maximumValue={100}
+          step={STEP_PERCENT}
+          value={volumePercent}
+          onValueChange={(percent) => percent !== volumePercent && onChange(percent / 100)}
+          onSlidingComplete={(percent) => playClips([{ soundSetId, clipIndex: 0 }], percent / 100)}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.textSecondary}
+          thumbTintColor={Platform.OS === 'ios' ? undefined : colors.primary}
+          style={styles.slider}
+        />
+      </View>
     </View>
   );
 }
@@ -58,5 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   texts: { gap: 2 },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+  track: { flex: 1 },
+  slider: { height: MIN_TOUCH_SIZE },
 });

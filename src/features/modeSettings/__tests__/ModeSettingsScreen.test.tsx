@@ -2,6 +2,7 @@ import { buildProfile } from '@test/builders';
 import { advanceTime, answerDialog, pressControl, renderApp } from '@test/renderApp';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { selectProfiles } from '@/data/profileRepository';
 import { commonStrings } from '@/i18n/commonStrings';
@@ -58,6 +59,14 @@ test('shows the resulting trial count and duration', async () => {
   typeText('Base trials', '40');
 
   expect(screen.getByText('2-back · 42 trials · 2 min 6 s')).toBeOnTheScreen();
+});
+
+test('announces a stepped value', async () => {
+  await openSettings();
+
+  await pressControl('Increase Starting level');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('3');
 });
 
 test('restores the defaults in the form', async () => {

@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { buildProfile, buildSessionResult } from '@test/builders';
 import { advanceTime, answerDialog, pressControl, renderApp, restartApp } from '@test/renderApp';
 import { fireEvent, screen } from 'expo-router/testing-library';
@@ -17,7 +18,7 @@ const URL = '/settings';
 const renderSettings = (options = {}) => renderApp({ url: URL, ...options });
 
 async function fireSliderEvent(eventName, value) {
-  fireEvent(screen.getByLabelText('Volume'), eventName, value);
+  fireEvent(screen.UNSAFE_getByType(Slider), eventName, value);
   await advanceTime();
 }
 
@@ -42,6 +43,21 @@ test("plays a clip of the profile's sound set when the slider is released", asyn
   await fireSliderEvent('slidingComplete', 35);
 
   expect(soundPlayer.playbacks).toEqual([{ soundSetId: 'piano', clipIndex: 0, volume: 0.35 }]);
+});
+
+test.each([
+  ['increment', 0.5, '55%'],
+  ['increment', 1, '100%'],
+  ['decrement', 0.5, '45%'],
+  ['decrement', 0, 'Muted'],
+])("a screen reader's %s changes a volume of %f to %s", async (actionName, volume, text) => {
+  await renderSettings({ preferences: { volume } });
+  const control = screen.getByRole('adjustable', { name: 'Volume' });
+
+  fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } });
+  await advanceTime();
+
+  expect(control).toHaveAccessibilityValue({ text });
 });
 
 test.each([
