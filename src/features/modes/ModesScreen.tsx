@@ -5,13 +5,14 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useScreenNavigation } from '@/components/useScreenNavigation';
 import { selectLatestLevels } from '@/data/modeQueries';
+import { canAccess } from '@/domain/access';
 import { chooseMode, type LatestLevels } from '@/domain/modeChoice';
 import type { Mode } from '@/domain/modes';
 import { homeStrings } from '@/i18n/homeStrings';
 import { modesStrings } from '@/i18n/modesStrings';
 import type { SqlExecutor } from '@/services/sql/sqlConnection';
 import { useAppStores } from '@/state/contexts';
-import { useActiveProfile } from '@/state/selectors';
+import { useActiveProfile, useIsPremium } from '@/state/selectors';
 import { useQuery } from '@/state/useQuery';
 import { useWriteAction } from '@/state/useWriteAction';
 
@@ -24,6 +25,7 @@ export function ModesScreen(): ReactElement {
   const { openScreen, returnHome } = useScreenNavigation();
   const { runWrite } = useWriteAction();
   const profileId = useActiveProfile().id;
+  const isPremium = useIsPremium();
   const [openItem, setOpenItem] = useState<ModeItem | null>(null);
   // Only a sheet needs the levels, so the list does not wait for them.
   const levelsQuery = useQuery(
@@ -33,6 +35,8 @@ export function ModesScreen(): ReactElement {
   function saveChoice(mode: Mode, latestLevels: LatestLevels): void {
     // The sheet would cover the toast of a failed write.
     setOpenItem(null);
+    // A refund can arrive while the sheet is open.
+    if (!canAccess({ kind: 'mode', modeId: mode.id }, isPremium)) return openScreen('/unlock');
     runWrite(async () => {
       await dataStore
         .getState()

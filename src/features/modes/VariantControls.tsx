@@ -47,6 +47,7 @@ export function VariantControls({ mode, onChange }: VariantControlsProps): React
 const useStyles = createStylesHook(({ colors }) => ({
   controls: {
     gap: SPACING.sm,
+    paddingTop: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

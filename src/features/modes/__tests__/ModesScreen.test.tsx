@@ -1,6 +1,6 @@
 import { buildProfile, buildSessionResult } from '@test/builders';
-import { pressControl, renderApp } from '@test/renderApp';
-import { screen } from 'expo-router/testing-library';
+import { advanceTime, pressControl, renderApp } from '@test/renderApp';
+import { act, screen } from 'expo-router/testing-library';
 
 import { selectProfiles } from '@/data/profileRepository';
 import { commonStrings } from '@/i18n/commonStrings';
@@ -71,6 +71,17 @@ test('stays on Modes and reports a failed save', async () => {
 
   expect(screen.getByText(commonStrings.saveFailed)).toBeOnTheScreen();
   expect(screen).toHavePathname('/modes');
+});
+
+test('opens Unlock for a mode that a refund locked while its sheet was open', async () => {
+  const { billing } = await renderModes();
+  await pressControl(/^Quad/);
+  await act(async () => billing.refundPurchase());
+  await advanceTime();
+
+  await pressControl('Use this mode');
+
+  expect(screen).toHavePathname('/unlock');
 });
 
 test('links to Mode settings', async () => {
