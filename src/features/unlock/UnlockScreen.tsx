@@ -44,8 +44,8 @@ export function UnlockScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader exit="close" />} footer={hasFooter && controls}>
       <PremiumHero isPremium={isPremium} />
-      <FeatureList isPremium={isPremium} />
       {!hasFooter && controls}
+      <FeatureList isPremium={isPremium} />
     </Screen>
   );
 }

@@ -149,6 +149,15 @@ test('loads the price on Try again', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+test('restores a purchase after the price failed to load', async () => {
+  const { billing } = await renderUnlock({ outcome: 'error', purchaseState: 'restorable' });
+  billing.setOptions({ outcome: 'success' });
+
+  await pressControl(RESTORE);
+
+  expectNotice('Purchase restored');
+});
+
 test('finishes an unsaved purchase without the store', async () => {
   const { billing, storage } = await renderUnlock();
   storage.setFailure((statement) => statement.includes('INTO entitlement'));
