@@ -30,7 +30,11 @@ export const ASSET_CREDITS: readonly Credit[] = [
     licenseId: 'OFL-1.1',
     notice: 'Copyright 2015 The Rubik Project Authors (https://github.com/googlefonts/rubik)',
   },
-  { name: 'Ionicons', licenseId: 'MIT', notice: 'Copyright (c) 2015-present Ionic' },
+  {
+    name: 'Ionicons',
+    licenseId: 'MIT',
+    notice: 'Copyright (c) 2015-present Ionic (http://ionic.io/)',
+  },
 ];
 
 export const LIBRARY_CREDITS: readonly LibraryCredit[] = [
@@ -38,7 +42,7 @@ export const LIBRARY_CREDITS: readonly LibraryCredit[] = [
     name: 'Android libraries',
     licenseId: 'Apache-2.0',
     notice:
-      'The Android app includes AndroidX, Media3, Material Components, Firebase Messaging, Kotlin and OkHttp.\n\nCopyright The Android Open Source Project, Google LLC, JetBrains s.r.o. and Square, Inc.',
+      'The Android app includes AndroidX, Media3, Material Components, Firebase Messaging, Kotlin, OkHttp, Okio, Apache Commons and ShortcutBadger.\n\nCopyright The Android Open Source Project, Google LLC, JetBrains s.r.o., Square, Inc., The Apache Software Foundation and Leo Lin.',
   },
   {
     name: 'D3',
@@ -66,10 +70,20 @@ export const LIBRARY_CREDITS: readonly LibraryCredit[] = [
     packagePattern: /^@shopify\/flash-list$/,
   },
   {
+    name: 'Folly',
+    licenseId: 'Apache-2.0',
+    notice: 'Copyright (c) Meta Platforms, Inc. and affiliates.',
+  },
+  {
     name: 'Gesture Handler, Reanimated, Screens and Worklets',
     licenseId: 'MIT',
     notice: 'Copyright (c) 2016, 2018 Software Mansion',
     packagePattern: /^react-native-(gesture-handler|reanimated|screens|worklets)$/,
+  },
+  {
+    name: 'glog and double-conversion',
+    licenseId: 'BSD-3-Clause',
+    notice: 'Copyright Google Inc. and the V8 project authors. All rights reserved.',
   },
   {
     name: 'p-limit',
@@ -84,7 +98,7 @@ export const LIBRARY_CREDITS: readonly LibraryCredit[] = [
     packagePattern: /^papaparse$/,
   },
   {
-    name: 'React, React Native and Hermes',
+    name: 'React, React Native, Hermes and Fresco',
     licenseId: 'MIT',
     notice: 'Copyright (c) Meta Platforms, Inc. and affiliates.',
     packagePattern: /^react(-native)?$/,
