@@ -37,6 +37,25 @@ for (const [name, query] of Object.entries(SHEET_QUERIES)) {
   });
 }
 
+const LEVEL_QUERY_FAULTS = { loading: 'stallSql', error: 'failSql' };
+
+for (const [name, parameter] of Object.entries(LEVEL_QUERY_FAULTS)) {
+  test(`mode sheet: ${name}`, async ({ page }) => {
+    await page.goto(`/modes?sessions=0&${parameter}=modes.value`);
+    await pressButton(page, /Current mode$/);
+    await captureScreen(page, `mode-sheet-${name}`);
+  });
+}
+
+test('sound sets at a volume of 0', async ({ page }) => {
+  await page.goto('/settings?sessions=0');
+  await page.getByRole('slider', { name: 'Volume' }).dragTo(page.getByText('Volume'));
+  await captureScreen(page, 'settings-muted');
+  await pressButton(page, 'Mode settings');
+  await pressButton(page, 'Play Letters');
+  await captureScreen(page, 'sound-sets-muted');
+});
+
 test('mode settings', async ({ page }) => {
   await page.goto('/mode-settings?sessions=0');
   await page.getByText('Starting level').waitFor();

@@ -26,6 +26,14 @@ test('profiles of a free user', async ({ page }) => {
   await captureScreen(page, 'profiles-edit-last');
 });
 
+for (const [name, parameter] of Object.entries({ loading: 'stallSql', error: 'failSql' })) {
+  test(`profiles: ${name}`, async ({ page }) => {
+    await page.goto(`/profiles?sessions=0&${parameter}=AS profileId, sum`);
+    await page.getByRole('heading', { name: 'Profiles' }).waitFor();
+    await captureScreen(page, `profiles-${name}`);
+  });
+}
+
 test('profiles with premium', async ({ page }) => {
   await page.goto('/profiles?premium=1&sessions=212');
   await createProfiles(page, ['Quad practice', 'Evening']);

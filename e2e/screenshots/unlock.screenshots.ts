@@ -12,6 +12,11 @@ const STATES = {
   'unlock-purchased': { query: '', button: 'Buy for', text: 'Premium is unlocked' },
   'unlock-pending': { query: 'billing=pending', button: 'Buy for', text: 'Waiting for approval' },
   'unlock-nothing-to-restore': { query: '', button: 'Restore', text: 'Nothing to restore' },
+  'unlock-save-failed': {
+    query: 'failSql=INTO entitlement',
+    button: 'Buy for',
+    text: 'Finish unlocking',
+  },
   'unlock-unavailable': { query: 'billing=error', button: null, text: 'Store unavailable' },
 };
 
@@ -19,7 +24,7 @@ for (const [name, { query, button, text }] of Object.entries(STATES)) {
   test(name, async ({ page }) => {
     await page.goto(`/unlock?sessions=0&${query}`);
     if (button) await pressButton(page, button);
-    await page.getByText(text).waitFor();
+    await page.getByText(text).first().waitFor();
     await captureScreen(page, name);
   });
 }
@@ -31,6 +36,7 @@ test('unlock-loading', async ({ page }) => {
 });
 
 test('unlock-timeout', async ({ page }) => {
+  await page.clock.install();
   await page.goto('/unlock?sessions=0&panel=1');
   await page.getByText('Buy for').waitFor();
   await pressButton(page, 'Developer panel');
@@ -39,6 +45,7 @@ test('unlock-timeout', async ({ page }) => {
   await pressButton(page, 'Buy for');
   await hideDevPanel(page);
   await captureScreen(page, 'unlock-buying');
+  await page.clock.fastForward(15_000);
   await page.getByText('Store unavailable').waitFor();
   await captureScreen(page, 'unlock-timeout');
 });
