@@ -20,8 +20,9 @@ export function useScreenNavigation(): ScreenNavigation {
     return {
       openScreen: (href) => runIfFocused(() => router.navigate(href)),
       replaceScreen: (href) => runIfFocused(() => router.replace(href)),
+      // `router.back` waits for the next render, so a second tap would still find the screen focused.
       closeScreen: () =>
-        runIfFocused(() => (router.canGoBack() ? router.back() : router.replace('/'))),
+        runIfFocused(() => (navigation.canGoBack() ? navigation.goBack() : router.replace('/'))),
       returnHome: () => runIfFocused(() => router.dismissTo('/')),
     };
   }, [router, navigation]);
