@@ -12,7 +12,7 @@ export async function advanceTime(durationMs = 0) {
 }
 
 /** Renders the real routes over whatever `services.storage` holds. */
-export async function launchApp(services: FakeServices, url = '/') {
+async function launchApp(services: FakeServices, url = '/') {
   renderRouter('./src/app', {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
