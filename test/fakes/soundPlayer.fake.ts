@@ -6,6 +6,7 @@ export function createFakeSoundPlayer() {
     playbacks: [] as (Clip & { volume: number })[],
     /** Clips that are loaded and not yet released. */
     loadedClipCount: 0,
+    warmUpCount: 0,
     shouldFailLoad: false,
 
     async loadClips(clips: readonly Clip[], onPlaybackError: (error: unknown) => void) {
@@ -15,6 +16,9 @@ export function createFakeSoundPlayer() {
       return {
         play(clip: Clip, volume: number) {
           player.playbacks.push({ ...clip, volume });
+        },
+        warmUp() {
+          player.warmUpCount += 1;
         },
         release() {
           player.loadedClipCount -= clips.length;

@@ -63,6 +63,8 @@ export function createSessionRunner(
     soundPlayer.loadClips(getSessionClips(plan), reportFailure).then((clipBank) => {
       if (clipLoad !== load) return clipBank.release();
       load.clipBank = clipBank;
+      // The countdown is longer than any clip.
+      clipBank.warmUp();
       dispatch({ type: 'clipsLoaded' });
     }, reportFailure);
   }
@@ -94,6 +96,7 @@ export function createSessionRunner(
     if (state === previousState) return;
     if (state.phase.name === 'loading') loadClips();
     if (!isPlaying(state)) releaseClips();
+    // React commits the stimulus after this task's code. Audio goes first, as its output is slower.
     if (state.presentationCount > previousState.presentationCount) playClips(state);
     playHaptic(state, action);
   }

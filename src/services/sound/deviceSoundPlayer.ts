@@ -51,17 +51,20 @@ function watchPlayback(player: AudioPlayer, onError: ErrorListener): void {
 }
 
 function createClipBank(players: Map<string, AudioPlayer>, onError: ErrorListener): ClipBank {
+  function playClip(clipKey: string, volume: number): void {
+    try {
+      const player = players.get(clipKey);
+      if (!player) throw new RangeError(`clip ${clipKey} is not loaded`);
+      player.volume = volume;
+      player.play();
+    } catch (error) {
+      onError(error);
+    }
+  }
+
   return {
-    play(clip, volume) {
-      try {
-        const player = players.get(getClipKey(clip));
-        if (!player) throw new RangeError(`clip ${getClipKey(clip)} is not loaded`);
-        player.volume = volume;
-        player.play();
-      } catch (error) {
-        onError(error);
-      }
-    },
+    play: (clip, volume) => playClip(getClipKey(clip), volume),
+    warmUp: () => players.forEach((_player, clipKey) => playClip(clipKey, 0)),
     release() {
       players.forEach((player) => {
         player.removeAllListeners('playbackStatusUpdate');

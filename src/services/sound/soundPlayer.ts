@@ -7,6 +7,11 @@ export interface Clip {
 export interface ClipBank {
   /** Starts the clip at once, and never throws. `volume` is from 0 to 1. */
   play(clip: Clip, volume: number): void;
+  /**
+   * Plays every clip once at volume 0, and never throws. A first playback is slow: iOS activates
+   * the audio session inside it, on the JavaScript thread. The clips are busy until they end.
+   */
+  warmUp(): void;
   release(): void;
 }
 

@@ -67,6 +67,16 @@ test('starts no countdown until the clips have loaded', async () => {
   expect(runner.getPhase().name).toBe('loading');
 });
 
+test('warms its clips up at the start of the countdown', async () => {
+  const { start, soundPlayer, getPhase } = createRunner();
+
+  start();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getPhase()).toMatchObject({ name: 'countdown', count: 3 });
+  expect(soundPlayer.warmUpCount).toBe(1);
+});
+
 test('pauses and releases its clips in the background', async () => {
   const { lifecycle, soundPlayer, getPhase } = await runToTrial(createRunner(), 3);
 

@@ -120,6 +120,14 @@ test('only sets the volume and plays at an onset', async () => {
   expect(players[1]).toMatchObject({ volume: 0.4, calls: ['play'] });
 });
 
+test('warms up by playing every clip at volume 0', async () => {
+  const { clipBank, players } = await loadClipBank();
+
+  clipBank.warmUp();
+
+  expect(players).toMatchObject(CLIPS.map(() => ({ volume: 0, calls: ['play'] })));
+});
+
 test('pauses before it rewinds a finished clip', async () => {
   const { players } = await loadClipBank();
 
