@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
@@ -6,8 +6,10 @@ import { RADIUS } from '@/components/theme/metrics';
 import { createStylesHook, useTheme } from '@/components/theme/theme';
 import { sessionStrings } from '@/i18n/sessionStrings';
 
-/** Covers its parent. `count` is null while the clips load. */
-export function Countdown({ count }: { count: number | null }): ReactElement {
+import { useLiveSessionState } from './useLiveSessionState';
+
+/** `count` is null while the clips load. */
+function CountDisc({ count }: { count: number | null }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   useEffect(() => {
@@ -33,7 +35,27 @@ export function Countdown({ count }: { count: number | null }): ReactElement {
   );
 }
 
+/** Fills its parent, and covers `children` until the instant of the first onset. */
+export function Countdown({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const isLoading = useLiveSessionState(({ phase }) => phase.name === 'loading');
+  const count = useLiveSessionState(({ phase }) =>
+    phase.name === 'countdown' ? phase.count : null,
+  );
+  const isShown = isLoading || count !== null;
+  return (
+    <>
+      {/* Otherwise native code flattens this view at the onset, and remounts its children. */}
+      <View collapsable={false} style={[StyleSheet.absoluteFill, isShown && styles.dimmed]}>
+        {children}
+      </View>
+      {isShown && <CountDisc count={count} />}
+    </>
+  );
+}
+
 const useStyles = createStylesHook(({ colors, shadows }) => ({
+  dimmed: { opacity: 0.45 },
   overlay: { alignItems: 'center', justifyContent: 'center' },
   disc: {
     width: 148,

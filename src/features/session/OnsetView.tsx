@@ -1,13 +1,12 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { useStore, type StoreApi } from 'zustand';
 
-import { isStimulusVisible, type SessionState } from '@/domain/sessionMachine';
+import { isStimulusVisible } from '@/domain/sessionMachine';
+
+import { useLiveSessionState } from './useLiveSessionState';
 
 const FADE_MS = 80;
-
-export const RunnerStoreContext = createContext<StoreApi<SessionState> | null>(null);
 
 interface OnsetViewProps {
   trialIndex: number;
@@ -15,15 +14,12 @@ interface OnsetViewProps {
 }
 
 /**
- * Shows `children` at once at the onset of `trialIndex`, and fades them out. It alone reads the
- * runner's store directly, so the render at an onset is one change of opacity.
+ * Shows `children` at once at the onset of `trialIndex`, and fades them out. They are mounted
+ * beforehand, so the render at an onset is one change of opacity.
  */
 export function OnsetView({ trialIndex, children }: OnsetViewProps): ReactElement {
-  const store = use(RunnerStoreContext);
-  if (!store) throw new Error('RunnerStoreContext has no provider above OnsetView');
   const isMotionReduced = useReducedMotion();
-  const isVisible = useStore(
-    store,
+  const isVisible = useLiveSessionState(
     (state) => state.trialIndex === trialIndex && isStimulusVisible(state),
   );
   return (

@@ -10,10 +10,10 @@ import { sessionStrings } from '@/i18n/sessionStrings';
 import type { KeyPress } from '@/services/keyboard/keyboard';
 import { useServices } from '@/state/contexts';
 
-import { RunnerStoreContext } from './OnsetView';
 import { SessionNotice } from './SessionNotice';
 import { getShortcutAction, isTypingKey } from './shortcuts';
 import { TrialLayout, type TrialLayoutProps } from './TrialLayout';
+import { RunnerStoreContext } from './useLiveSessionState';
 
 const PAUSE_ICONS: Record<PauseReason, IconName> = {
   user: 'pause',

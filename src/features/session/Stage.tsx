@@ -41,24 +41,21 @@ function getReservedHeight({ mode }: SessionState): number {
 /** Shows the stimuli as large as the space that the controls leave. */
 export function Stage(props: StageProps): ReactElement {
   const { state } = props;
-  const { phase } = state;
   const [area, setArea] = useState({ width: 0, height: 0 });
   const availableSize = Math.min(area.width, area.height - getReservedHeight(state));
   const size = Math.floor(Math.min(MAX_STAGE_SIZE, Math.max(MIN_STAGE_SIZE, availableSize)));
-  const isWaiting = phase.name === 'loading' || phase.name === 'countdown';
   return (
     <View
       testID="stage"
       style={styles.stage}
       onLayout={(event) => setArea(event.nativeEvent.layout)}
     >
-      <View
-        style={[styles.content, isWaiting && styles.dimmed, area.width === 0 && styles.unmeasured]}
-      >
-        {state.mode.crab && <CrabIndicator state={state} />}
-        <Stimuli {...props} size={size} />
-      </View>
-      {isWaiting && <Countdown count={phase.name === 'countdown' ? phase.count : null} />}
+      <Countdown>
+        <View style={[styles.content, area.width === 0 && styles.unmeasured]}>
+          {state.mode.crab && <CrabIndicator state={state} />}
+          <Stimuli {...props} size={size} />
+        </View>
+      </Countdown>
     </View>
   );
 }
@@ -67,6 +64,5 @@ const styles = StyleSheet.create({
   stage: { flex: 1 },
   // Out of the flow, so that the content's size cannot feed back into the measurement.
   content: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  dimmed: { opacity: 0.45 },
   unmeasured: { opacity: 0 },
 });
