@@ -47,10 +47,9 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card },
   texts: { flex: 1, gap: SPACING.xs },
   action: {
-    minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     alignSelf: 'flex-start',
-    justifyContent: 'center',
+    paddingVertical: SPACING.md,
     marginTop: -SPACING.xs,
     marginBottom: -SPACING.md,
   },

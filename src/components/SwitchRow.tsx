@@ -27,6 +27,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
         <View aria-hidden style={{ pointerEvents: 'none' }}>
           <Switch
             value={isOn}
+            // A hardware keyboard can still focus the switch itself.
+            onValueChange={onChange}
             trackColor={{ false: colors.textSecondary, true: colors.primary }}
             thumbColor={colors.onHero}
           />

@@ -22,9 +22,9 @@ export function formatLevel(n: number): string {
   return `${n}-back`;
 }
 
-/** "3 s", "2.5 s" */
+/** "3 s", "2.5 s". The space is non-breaking. */
 export function formatSeconds(durationMs: number): string {
-  return `${durationMs / 1000} s`;
+  return `${durationMs / 1000}\u00A0s`;
 }
 
 /** "45 s", "1 min 9 s", "2 min" */

@@ -9,7 +9,7 @@ export const homeStrings = {
   start: 'Start',
   modeSettings: 'Mode settings',
   pace: (trialCount: number, intervalMs: number) =>
-    joinDetails(formatCount(trialCount, 'trial'), `${formatSeconds(intervalMs)} each`),
+    joinDetails(formatCount(trialCount, 'trial'), `${formatSeconds(intervalMs)}\u00A0each`),
   goalCaption: 'today',
   goalLabel: (sessionCount: number, goal: number) =>
     `${sessionCount} of ${formatCount(goal, 'session')} today`,
@@ -23,6 +23,6 @@ export const homeStrings = {
   keepStreak: (dayCount: number) => `One session keeps your ${dayCount}-day streak going.`,
   moreSessions: (sessionCount: number) => `${sessionCount} more in History`,
   discardedTitle: 'Session discarded',
-  discardedMessage: 'It was paused for more than 5 minutes. Your level is unchanged.',
+  discardedMessage: 'It was paused for more than 5\u00A0minutes. Your level is unchanged.',
   dismiss: 'Dismiss',
 } as const;

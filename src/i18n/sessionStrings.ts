@@ -1,6 +1,6 @@
 import type { PauseReason } from '@/domain/sessionMachine';
 
-const PAUSE_LIMIT = 'You have 5 minutes to resume.';
+const PAUSE_LIMIT = 'You have 5\u00A0minutes to resume.';
 
 export const sessionStrings = {
   pause: 'Pause',

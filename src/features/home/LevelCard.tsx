@@ -47,6 +47,7 @@ export function LevelCard({ profile, todaySessionCount }: LevelCardProps): React
           color="onHero"
           numberOfLines={1}
           adjustsFontSizeToFit
+          allowFontScaling={!isCompact}
           style={isCompact && styles.compactLevel}
         >
           {formatLevel(currentN)}

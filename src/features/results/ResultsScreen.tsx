@@ -37,7 +37,24 @@ export function ResultsScreen(): ReactElement {
   const { result, saveStatus } = finishedSession;
   const mode = getMode(result.session.modeId);
   const footer = (
-    <>
+    <ButtonPair
+      secondary={{ label: commonStrings.home, onPress: returnHome }}
+      primary={
+        hasSaveFailed
+          ? { label: commonStrings.retry, onPress: () => void saveResult(result) }
+          : {
+              label: resultsStrings.again,
+              icon: 'refresh',
+              // The next session starts from the level that this save writes.
+              isBusy: saveStatus === 'saving',
+              onPress: () => replaceScreen('/session'),
+            }
+      }
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
       {hasSaveFailed && (
         <Banner
           tone="danger"
@@ -46,25 +63,6 @@ export function ResultsScreen(): ReactElement {
           message={resultsStrings.saveFailedMessage}
         />
       )}
-      <ButtonPair
-        secondary={{ label: commonStrings.home, onPress: returnHome }}
-        primary={
-          hasSaveFailed
-            ? { label: commonStrings.retry, onPress: () => void saveResult(result) }
-            : {
-                label: resultsStrings.again,
-                icon: 'refresh',
-                // The next session starts from the level that this save writes.
-                isBusy: saveStatus === 'saving',
-                onPress: () => replaceScreen('/session'),
-              }
-        }
-      />
-    </>
-  );
-
-  return (
-    <Screen footer={footer}>
       <ScoreSummary result={result} />
       <Card style={styles.streams}>
         {result.session.perStream.map((score) => (

@@ -81,7 +81,7 @@ export const MatchButton = memo(function MatchButton({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={isCompact ? 1.3 : 2}
+        maxFontSizeMultiplier={isCompact ? 1.3 : 1.5}
         style={styles.name}
       >
         {name}

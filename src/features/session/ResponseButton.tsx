@@ -57,7 +57,9 @@ export function ResponseButton({
         aria-disabled={isDisabled}
         accessibilityValue={{ text: status }}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
+        // TalkBack sends the `activate` action, and VoiceOver a tap.
         onAccessibilityAction={onTouchDown}
+        onAccessibilityTap={onTouchDown}
         style={[styles.button, isDisabled && styles.disabled]}
       >
         <Animated.View

@@ -62,10 +62,13 @@ describe('responses', () => {
     expect(getButton('Sound')).toHaveAccessibilityValue({ text: 'Pressed' });
   });
 
-  test("takes a screen reader's activation as a response", async () => {
+  test.each([
+    ['TalkBack', 'accessibilityAction'],
+    ['VoiceOver', 'accessibilityTap'],
+  ])('takes an activation by %s as a response', async (_screenReader, eventName) => {
     await startAtTrial(FIRST_SCORED_INDEX);
 
-    fireEvent(getButton('Sound'), 'accessibilityAction', {
+    fireEvent(getButton('Sound'), eventName, {
       nativeEvent: { actionName: 'activate' },
     });
 
