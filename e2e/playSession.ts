@@ -22,12 +22,12 @@ declare global {
   }
 }
 
-/** Runs in the page. Records each stimulus as it is rendered, with the clips played since the last. */
+/** Runs in the page. Records each stimulus as it is rendered, with the clips heard since the last. */
 function recordTrials() {
   const playbacks: RecordedTrial['playbacks'] = [];
   const { play } = HTMLMediaElement.prototype;
   HTMLMediaElement.prototype.play = function () {
-    playbacks.push({ url: this.src, timeMs: performance.now() });
+    if (this.volume > 0) playbacks.push({ url: this.src, timeMs: performance.now() });
     return play.call(this);
   };
   window.recordedTrials = [];
@@ -50,15 +50,29 @@ export async function installTrialRecorder(page: Page) {
   await page.addInitScript(recordTrials);
 }
 
+/** The count starts once the clips have loaded. */
+export function waitForCountdown(page: Page) {
+  return page
+    .getByText(/^[123]Get ready$/)
+    .last()
+    .waitFor();
+}
+
+interface BrowserPlayOptions extends PlayOptions {
+  /** Steps the clock of `page.clock`, which plays a session in seconds. */
+  isClockPaused?: boolean;
+}
+
 /** Resolves null if the session pauses or ends first. */
-async function waitForTrial(page: Page, recordIndex: number) {
-  const handle = await page.waitForFunction(
-    (index) => window.recordedTrials[index] ?? !document.querySelector('[data-testid=stage]'),
-    recordIndex,
-    { polling: 50 },
-  );
-  const trial: RecordedTrial | true = await handle.jsonValue();
-  return trial === true ? null : trial;
+async function waitForTrial(page: Page, recordIndex: number, advanceTime: () => Promise<void>) {
+  for (;;) {
+    const trial: RecordedTrial | boolean = await page.evaluate(
+      (index) => window.recordedTrials[index] ?? !document.querySelector('[data-testid=stage]'),
+      recordIndex,
+    );
+    if (trial) return typeof trial === 'boolean' ? null : trial;
+    await advanceTime();
+  }
 }
 
 function parseClipUrl(url: string): Clip {
@@ -87,7 +101,9 @@ async function touchTogether(page: Page, client: CDPSession, labels: string[]) {
  * Plays from the countdown to the end, knowing only what is on screen and what is played. Needs
  * `installTrialRecorder`. Returns what it saw, heard and pressed in each trial.
  */
-export async function playSession(page: Page, options: PlayOptions = {}) {
+export async function playSession(page: Page, options: BrowserPlayOptions = {}) {
+  const advanceTime = () =>
+    options.isClockPaused ? page.clock.runFor(REACTION_MS) : page.waitForTimeout(REACTION_MS);
   await page.getByTestId('stage').waitFor();
   await page.evaluate(() => (window.recordedTrials = []));
   const heading = page.getByRole('heading', { name: /^\d+-back$/ });
@@ -97,9 +113,9 @@ export async function playSession(page: Page, options: PlayOptions = {}) {
   const trials: (RecordedTrial & { pressCount: number })[] = [];
 
   for (;;) {
-    const trial = await waitForTrial(page, trials.length);
+    const trial = await waitForTrial(page, trials.length, advanceTime);
     if (!trial) return trials;
-    await page.waitForTimeout(REACTION_MS);
+    await advanceTime();
     const [operatorLabel] = await page.getByLabel(OPERATOR_LABEL).allInnerTexts();
     const presses = choosePresses({
       tileLabels: trial.tileLabels,

@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { MIN_TOUCH_SIZE } from '@/components/theme/metrics';
 
 import { PREVIEW_URL } from './browser';
-import { installTrialRecorder, playSession } from './playSession';
+import { installTrialRecorder, playSession, waitForCountdown } from './playSession';
 
 test('saves a session played offline with two thumbs, and shows it after a reload', async ({
   page,
@@ -21,11 +21,8 @@ test('saves a session played offline with two thumbs, and shows it after a reloa
   await page.goto('/?seed=3');
   await page.getByRole('button', { name: 'Skip' }).click();
   await page.getByRole('button', { name: 'Start' }).click();
-  // The preview fetches its clips, which a phone has in its bundle. The count starts once they load.
-  await page
-    .getByTestId('stage')
-    .getByText(/^[123]$/)
-    .waitFor();
+  // The preview fetches its clips, which a phone has in its bundle.
+  await waitForCountdown(page);
   await context.setOffline(true);
 
   const trials = await playSession(page);
@@ -52,8 +49,11 @@ for (const [modeId, buttonCount] of [
   ['position-color-audio-audio2.crab.x4', 12],
   ['position-color-arithmetic.crab', 16],
 ] as const) {
-  test(`fits every button of ${modeId} on the smallest phone`, async ({ page }) => {
+  test(`fits every button of ${modeId} on the smallest phone at 200% text`, async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 568 });
+    await page.addInitScript(() =>
+      localStorage.setItem('deviceEmulation', JSON.stringify({ topInset: 20, fontScale: 2 })),
+    );
     await page.goto(`/session?premium=1&grid=5&mode=${modeId}`);
 
     await page.getByRole('button', { name: 'Begin' }).click();

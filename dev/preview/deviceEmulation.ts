@@ -37,7 +37,7 @@ function emulateFontScale(fontScale: number): void {
   Object.assign(Dimensions.get('window'), { fontScale });
   new MutationObserver(() => {
     document
-      .querySelectorAll<HTMLElement>(':is([dir=auto], [class*=css-text], input):not([data-scaled])')
+      .querySelectorAll<HTMLElement>(':is([dir=auto], [dir=auto] > span, input):not([data-scaled])')
       .forEach((element) => scaleText(element, fontScale));
   }).observe(document.body, { childList: true, subtree: true });
 }

@@ -1,8 +1,9 @@
 import { test, type Page } from '@playwright/test';
 
-import { COUNTDOWN_STEP_MS } from '@/domain/sessionMachine';
+import { COUNTDOWN_STEP_MS, MAX_PAUSE_MS } from '@/domain/sessionMachine';
 
 import { captureScreen } from './captureScreen';
+import { openWithPausedClock, pressButton } from './sessionActions';
 
 const LAYOUT_QUERIES = {
   sound: 'mode=audio',
@@ -14,19 +15,6 @@ const LAYOUT_QUERIES = {
   'arithmetic-buttons': 'mode=position-color-arithmetic.crab&grid=5',
 };
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** A stimulus is too short for a screenshot, so the test steps the page's clock. */
-async function openWithStoppedClock(page: Page, url: string, buttonName: string) {
-  await page.clock.install();
-  await page.goto(url);
-  await page.getByRole('button', { name: buttonName }).waitFor();
-  await page.clock.pauseAt(Date.now() + 10_000);
-  await pressButton(page, buttonName);
-}
-
 async function advanceToTrial(page: Page, trialIndex: number) {
   const tile = page.getByRole('img', { name: /^Tile/ }).first();
   for (let index = 0; index <= trialIndex; index += 1) {
@@ -36,7 +24,7 @@ async function advanceToTrial(page: Page, trialIndex: number) {
 }
 
 test('classic session', async ({ page }) => {
-  await openWithStoppedClock(page, '/?sessions=0&seed=4', 'Start');
+  await openWithPausedClock(page, '/?sessions=0&seed=4', 'Start');
   await page.clock.runFor(COUNTDOWN_STEP_MS / 2);
   await captureScreen(page, 'session-countdown');
   await advanceToTrial(page, 2);
@@ -45,11 +33,15 @@ test('classic session', async ({ page }) => {
   await captureScreen(page, 'session-classic');
   await pressButton(page, 'Pause');
   await captureScreen(page, 'session-paused');
+  await page.clock.fastForward(MAX_PAUSE_MS + 1000);
+  await page.getByText('Session discarded').waitFor();
+  await page.clock.resume();
+  await captureScreen(page, 'home-discard-notice');
 });
 
 for (const [name, query] of Object.entries(LAYOUT_QUERIES)) {
   test(`${name} layout`, async ({ page }) => {
-    await openWithStoppedClock(page, `/session?premium=1&seed=1&n=2&${query}`, 'Begin');
+    await openWithPausedClock(page, `/session?premium=1&seed=1&n=2&${query}`, 'Begin');
     await advanceToTrial(page, 3);
     if (name.startsWith('arithmetic')) await page.keyboard.type('-12');
     await captureScreen(page, `session-${name}`);
@@ -69,6 +61,15 @@ test('sound failure', async ({ page }) => {
   await captureScreen(page, 'session-sound-failure');
 });
 
+test('volume offer', async ({ page }) => {
+  await page.goto('/settings?sessions=0');
+  await page.getByRole('slider', { name: 'Volume' }).click({ position: { x: 1, y: 10 } });
+  await page.getByText('Muted').waitFor();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Start');
+  await captureScreen(page, 'session-volume-offer');
+});
+
 test('welcome', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Show me how' }).waitFor();
@@ -78,7 +79,7 @@ test('welcome', async ({ page }) => {
 });
 
 test('tutorial step', async ({ page }) => {
-  await openWithStoppedClock(page, '/tutorial', 'Try it');
+  await openWithPausedClock(page, '/tutorial', 'Try it');
   await advanceToTrial(page, 2);
   await pressButton(page, 'Position');
   await captureScreen(page, 'tutorial-hit');
