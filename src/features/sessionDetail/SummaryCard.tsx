@@ -19,7 +19,7 @@ import { useProfiles } from '@/state/selectors';
 import { useLocaleSettings } from '@/state/useLocaleSettings';
 
 import { getDetailHeadings } from './detailHeadings';
-import { listSessionSettings } from './sessionSettings';
+import { SettingsGrid } from './SettingsGrid';
 import { buildStreamMetrics } from './streamMetrics';
 import { StreamStatistics } from './StreamStatistics';
 import { TermsSheet } from './TermsSheet';
@@ -84,15 +84,8 @@ export function SummaryCard({ record }: { record: SessionRecord }): ReactElement
       <View style={styles.section}>
         <StreamStatistics streams={buildStreamMetrics(record)} />
       </View>
-      <View style={[styles.section, styles.settings]}>
-        {listSessionSettings(record.session).map(({ name, value }) => (
-          <View key={name} accessible aria-label={`${name}: ${value}`} style={styles.setting}>
-            <Text variant="badge" weight="regular" color="textSecondary">
-              {name}
-            </Text>
-            <Text variant="smallLabel">{value}</Text>
-          </View>
-        ))}
+      <View style={styles.section}>
+        <SettingsGrid session={record.session} />
       </View>
     </ListCard>
   );
@@ -103,6 +96,4 @@ const styles = StyleSheet.create({
   overview: { gap: 2 },
   scoreRow: { flexDirection: 'row', alignItems: 'center' },
   score: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  settings: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  setting: { minWidth: '33%', paddingRight: SPACING.sm },
 });

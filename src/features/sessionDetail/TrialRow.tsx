@@ -9,7 +9,7 @@ import type { ModeSettings } from '@/domain/modeSettings';
 import type { Outcome } from '@/domain/scoring';
 import { sessionDetailStrings } from '@/i18n/sessionDetailStrings';
 
-import { PREVIEW_SIZE, TRIAL_NUMBER_WIDTH, type LogLayout } from './detailLayout';
+import { getColumnWidth, PREVIEW_SIZE, TRIAL_NUMBER_WIDTH, type LogLayout } from './detailLayout';
 import { StimulusPreview } from './StimulusPreview';
 import { getLogRowLabel, type LogCell } from './trialLog';
 
@@ -22,8 +22,7 @@ const OUTCOME_BADGES: Partial<Record<Outcome, ComponentProps<typeof Badge>>> = {
 };
 
 function getColumnStyle({ columnCount }: LogLayout): FlexStyle {
-  // Rounded down, so that a rounding error cannot wrap the last column.
-  return { width: `${Math.floor(100 / columnCount)}%`, paddingRight: SPACING.xs };
+  return { width: getColumnWidth(columnCount), paddingRight: SPACING.xs };
 }
 
 function useNumberColumnStyle(): FlexStyle {

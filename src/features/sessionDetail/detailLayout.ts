@@ -1,3 +1,4 @@
+import { clampToLimit } from '@/domain/limits';
 import { STREAM_MODALITIES } from '@/domain/modality';
 import { getChannelSoundSet } from '@/domain/soundSets';
 import type { Stream } from '@/domain/streams';
@@ -13,6 +14,9 @@ const COLUMN_GAP = 4;
 const METRIC_NAME_WIDTH = 94;
 const METRIC_COLUMN_WIDTH = 76;
 const MIN_STREAM_ROW_WIDTH = 250;
+const SETTING_WIDTH = 98;
+
+const SETTING_COLUMN_LIMIT = { min: 1, max: 3 };
 
 export interface LogLayout {
   columnCount: number;
@@ -23,7 +27,7 @@ export interface LogLayout {
 }
 
 /** A column per stream, a row per stream, or a table per stream. */
-export type StatisticsLayout = 'columns' | 'rows' | 'tables';
+type StatisticsLayout = 'columns' | 'rows' | 'tables';
 
 /** The width of the widest stimulus that `stream` can show in the log. */
 export function getStimulusWidth(stream: Stream, soundSetId: string): number {
@@ -54,4 +58,13 @@ export function getLogLayout(
 export function getStatisticsLayout(cardWidth: number, streamCount: number): StatisticsLayout {
   if (cardWidth >= METRIC_NAME_WIDTH + streamCount * METRIC_COLUMN_WIDTH) return 'columns';
   return cardWidth >= MIN_STREAM_ROW_WIDTH ? 'rows' : 'tables';
+}
+
+export function getSettingColumnCount(cardWidth: number): number {
+  return clampToLimit(Math.floor(cardWidth / SETTING_WIDTH), SETTING_COLUMN_LIMIT);
+}
+
+/** Rounded down, so that a rounding error cannot wrap the last column. */
+export function getColumnWidth(columnCount: number): `${number}%` {
+  return `${Math.floor(100 / columnCount)}%`;
 }
