@@ -1,9 +1,9 @@
 import { FIXTURE_TEXT } from '@test/backupFiles';
 import { buildProfile, buildSessionResult, getTimeDaysAgo, OTHER_PROFILE_ID } from '@test/builders';
+import { goBack, openRoute } from '@test/navigateRoutes';
 import { advanceTime, answerDialog, pressControl, renderApp } from '@test/renderApp';
 import { buildScriptedSession, LETTERS, SCRIPTED_SESSION_ID } from '@test/scriptedSession';
-import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { HISTORY_PAGE_SIZE } from '@/data/historyQueries';
 import { createRange } from '@/domain/arrays';
@@ -120,21 +120,15 @@ describe('filters', () => {
 });
 
 describe('a covered list updates', () => {
-  async function navigate(navigation: () => void) {
-    act(navigation);
-    await advanceTime();
-    await advanceTime();
-  }
-
   test('after an import', async () => {
     const profiles = [buildProfile({ id: JSON.parse(FIXTURE_TEXT).profiles[0].id })];
     const services = await renderApp({ url: '/history', isPremium: true, profiles });
     services.fileTransfer.setFileChoice({ content: FIXTURE_TEXT });
 
-    await navigate(() => router.push('/settings/backup'));
+    await openRoute('/settings/backup');
     await pressControl(/^Choose a file/);
     await pressControl('Merge');
-    await navigate(router.back);
+    await goBack();
 
     expect(queryRows()).toHaveLength(3);
   });
@@ -147,9 +141,9 @@ describe('a covered list updates', () => {
       sessions: [buildSessionResult()],
     });
 
-    await navigate(() => router.push('/profiles'));
+    await openRoute('/profiles');
     await pressControl(/^Evening,/, 'radio');
-    await navigate(router.back);
+    await goBack();
 
     expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
   });

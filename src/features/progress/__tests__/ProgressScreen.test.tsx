@@ -1,8 +1,8 @@
 import { buildProfile, buildSessionResult, getTimeDaysAgo, OTHER_PROFILE_ID } from '@test/builders';
+import { goBack, openRoute } from '@test/navigateRoutes';
 import { playSession } from '@test/playSession';
 import { advanceTime, answerDialog, pressControl, renderApp } from '@test/renderApp';
-import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 const HINT = 'Charts need at least 2 sessions';
 
@@ -42,16 +42,6 @@ const getCalendar = () => screen.getByLabelText(/^Calendar/);
 
 function stepBack(element: ReturnType<typeof getCalendar>) {
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
-}
-
-async function openRoute(href: string) {
-  act(() => router.push(href));
-  await advanceTime();
-}
-
-async function goBack() {
-  act(() => router.back());
-  await advanceTime();
 }
 
 describe('figures', () => {

@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+import { act } from 'expo-router/testing-library';
+
+import { advanceTime } from './renderApp';
+
+/** Covers the current screen with `href`, as a link would. */
+export async function openRoute(href: string) {
+  act(() => router.push(href));
+  await advanceTime();
+}
+
+export async function goBack() {
+  act(() => router.back());
+  await advanceTime();
+}
