@@ -1,5 +1,7 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 // d3 and FlashList ship only ES modules, so Jest must transform them as well.
-const [expoPattern, ...otherPatterns] = require('jest-expo/jest-preset').transformIgnorePatterns;
+const [expoPattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
 const createProject = (platform) => ({
   displayName: platform,
@@ -7,7 +9,7 @@ const createProject = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/{src,dev,test,scripts,modules,plugins}/**/*.test.{ts,tsx}'],
   // Merged with the preset's transforms, which omit the `.mjs` extension that d3 uses.
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     expoPattern.replace('(?!(', '(?!(d3-|internmap|@shopify|'),
     ...otherPatterns,
