@@ -33,6 +33,10 @@
         padding-top: var(--top-inset, 0) !important;
         padding-bottom: var(--bottom-inset, 0) !important;
       }
+      /* The app draws its own focus border. */
+      input:focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>

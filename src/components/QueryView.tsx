@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { commonStrings } from '@/i18n/commonStrings';
 import type { Query } from '@/state/useQuery';
 
 import { EmptyState } from './EmptyState';
+import { LoadingSpinner } from './LoadingSpinner';
 import { SPACING } from './theme/metrics';
-import { useTheme } from './theme/theme';
 
 /** Most queries finish sooner, and a spinner that shows for one frame looks like a fault. */
 const SPINNER_DELAY_MS = 250;
@@ -19,12 +19,11 @@ interface QueryViewProps<Data> {
 
 /** Renders the loading and error states of `query`, or `children` with its data. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
-  const { colors } = useTheme();
   switch (query.status) {
     case 'loading':
       return (
         <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)} style={styles.loading}>
-          <ActivityIndicator aria-label={commonStrings.loading} color={colors.primary} />
+          <LoadingSpinner />
         </Animated.View>
       );
     case 'error':

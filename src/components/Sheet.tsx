@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -23,9 +24,12 @@ interface SheetProps {
 /** A bottom sheet that is open while it is mounted. It covers toasts, so show errors inside it. */
 export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
+  // A link can open another screen over this one, and a modal would stay above that screen.
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { commonStrings } from '@/i18n/commonStrings';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { SPACING } from './theme/metrics';
+
+/** With less room than this at the default text size, the stepper wraps below the title. */
+const MIN_TITLE_WIDTH = 96;
 
 interface StepperRowProps {
   title: string;
@@ -28,10 +31,11 @@ export function StepperRow({
   onStep,
   children,
 }: StepperRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const note = error ?? hint;
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
         <Text variant="label">{title}</Text>
         {note !== undefined && (
           <Text
@@ -73,7 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   value: { minWidth: 56, alignItems: 'center' },
 });

@@ -27,13 +27,13 @@ export function formatSeconds(durationMs: number): string {
   return `${durationMs / 1000}\u00A0s`;
 }
 
-/** "45 s", "1 min 9 s", "2 min" */
+/** "45 s", "1 min 9 s", "2 min". A number does not break from its unit. */
 export function formatDuration(durationMs: number): string {
   const totalSeconds = Math.round(durationMs / 1000);
   const minutes = Math.floor(totalSeconds / 60);
   const seconds = totalSeconds % 60;
-  if (minutes === 0) return `${seconds} s`;
-  return seconds === 0 ? `${minutes} min` : `${minutes} min ${seconds} s`;
+  if (minutes === 0) return `${seconds}\u00A0s`;
+  return seconds === 0 ? `${minutes}\u00A0min` : `${minutes}\u00A0min ${seconds}\u00A0s`;
 }
 
 /** "20:42" or "8:42 PM" */

@@ -14,24 +14,24 @@ export const tutorialStrings = {
   steps: {
     position: {
       title: 'Watch the square',
-      instruction: 'Tap when it lands where it just was.',
+      instruction: 'Tap Position when it lands where it just was.',
       introTitle: 'First, position',
       intro:
         'A square lights up every few seconds. If it’s in the same place as the last one, tap Position. If not, just wait.',
     },
     audio: {
       title: 'Listen to the letter',
-      instruction: 'Tap when you hear it twice in a row.',
+      instruction: 'Tap Sound when you hear it twice in a row.',
       introTitle: 'Next, sound',
       intro:
         'You’ll hear one letter at a time, so check your volume. If it’s the same as the last one, tap Sound.',
     },
     both: {
       title: 'Both, two steps back',
-      instruction: 'Skip one, and compare with the one before.',
+      instruction: 'Compare with the one before last.',
       introTitle: 'Now the real thing',
       intro:
-        'Compare each square and letter with those from two steps back. Tap Position, Sound, or both at once.',
+        'Compare each square and letter with those from two steps back. Each stream has its own button: tap one, or both at once.',
     },
   },
   tryIt: 'Try it',

@@ -1,9 +1,9 @@
 import { formatDay, formatDuration } from '../format';
 
 test.each([
-  [45_000, '45 s'],
-  [69_000, '1 min 9 s'],
-  [119_600, '2 min'],
+  [45_000, '45\u00A0s'],
+  [69_000, '1\u00A0min 9\u00A0s'],
+  [119_600, '2\u00A0min'],
 ])('formats a duration of %d ms as %s', (durationMs, expectedText) => {
   expect(formatDuration(durationMs)).toBe(expectedText);
 });
