@@ -9,6 +9,7 @@ export async function openRoute(href: string) {
   await advanceTime();
 }
 
+/** The action that Android's back button and the iOS swipe dispatch. */
 export async function goBack() {
   act(() => router.back());
   await advanceTime();

@@ -5,7 +5,7 @@ import { ListCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
-import { Sheet } from '@/components/Sheet';
+import { ModalSheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useState, type ReactElement } from 'react';
 
@@ -65,7 +65,7 @@ export function DevSheet({ billing, onLoadSampleData, onClose }: DevSheetProps):
   }
 
   return (
-    <Sheet title="Developer panel" subtitle="Not part of a release build" onClose={onClose}>
+    <ModalSheet title="Developer panel" subtitle="Not part of a release build" onClose={onClose}>
       <SectionLabel>Billing outcome</SectionLabel>
       <OutcomePicker billing={billing} />
       <SectionLabel>Store events</SectionLabel>
@@ -95,6 +95,6 @@ export function DevSheet({ billing, onLoadSampleData, onClose }: DevSheetProps):
         Adds or replaces the profile “{SAMPLE_PROFILE_NAME}”, with {SAMPLE_SESSION_COUNT} sessions,
         and activates it. Switching back needs Premium.
       </Text>
-    </Sheet>
+    </ModalSheet>
   );
 }

@@ -42,7 +42,7 @@ export function SegmentedControl<Value>({
                 variant="smallLabel"
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
                 style={styles.label}
               >
                 {option.label}

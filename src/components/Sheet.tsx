@@ -22,14 +22,17 @@ interface SheetProps {
 }
 
 /** A bottom sheet that is open while it is mounted. It covers toasts, so show errors inside it. */
-export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps): ReactElement {
+export function ModalSheet({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  children,
+}: SheetProps): ReactElement {
   const styles = useStyles();
-  // A link can open another screen over this one, and a modal would stay above that screen.
-  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   return (
     <Modal
-      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -73,6 +76,11 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** The sheet of a screen. It hides while a link covers that screen, or it would stay on top. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return useIsFocused() ? <ModalSheet {...props} /> : null;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

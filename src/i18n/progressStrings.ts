@@ -70,6 +70,7 @@ export const progressStrings = {
   noValue: '–',
   bestLevel: 'Best level',
   sessions: 'Sessions',
+  sessionCountLabel: (sessionCount: number) => (sessionCount === 1 ? 'Session' : 'Sessions'),
   timeTrained: 'Time trained',
 
   emptyTitle: 'Your progress starts here',

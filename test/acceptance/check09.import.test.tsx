@@ -1,13 +1,8 @@
-import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { buildProfile, buildSessionResult, getTimeDaysAgo, OTHER_PROFILE_ID } from '../builders';
-import { advanceTime, answerDialog, pressControl, renderApp } from '../renderApp';
-
-async function openRoute(url: string) {
-  act(() => router.navigate(url));
-  await advanceTime();
-}
+import { openRoute } from '../navigateRoutes';
+import { answerDialog, pressControl, renderApp } from '../renderApp';
 
 /** Exports "Evening" with its 3 sessions, deletes it and merges the file. */
 async function exportDeleteAndImport() {

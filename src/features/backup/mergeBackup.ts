@@ -1,5 +1,6 @@
 import { selectLocalData } from '@/data/backupQueries';
 import { upsertProfile } from '@/data/profileRepository';
+import { selectSessionCounts } from '@/data/sessionCounts';
 import { insertSessions } from '@/data/sessionWriter';
 import { MAX_PROFILE_COUNT } from '@/domain/access';
 import type { Backup, BackupSession } from '@/domain/backup/backupFormat';
@@ -40,4 +41,18 @@ export async function mergeBackup(
     onProgress,
   );
   return plan;
+}
+
+/**
+ * The profile to show after a merge. On a new phone the current one is the empty profile that the
+ * tutorial created, and Home would look as if the import had failed.
+ */
+export async function chooseActiveProfileId(
+  sql: SqlExecutor,
+  currentId: string,
+  { newProfiles }: ImportPlan,
+): Promise<string> {
+  const sessionCounts = await selectSessionCounts(sql);
+  const candidateIds = [currentId, ...newProfiles.map(({ id }) => id)];
+  return candidateIds.find((id) => sessionCounts.has(id)) ?? currentId;
 }

@@ -8,11 +8,12 @@ import type { ExportFormat } from '@/domain/backup/exportFormat';
 import type { ImportPlan } from '@/domain/backup/importPlan';
 import { describeBackupProblem } from '@/i18n/backupProblemStrings';
 import { backupStrings } from '@/i18n/backupStrings';
+import { commitWithActiveProfile } from '@/state/activeProfile';
 import { useAppStores, useServices } from '@/state/contexts';
 import { useActiveProfile, useIsPremium } from '@/state/selectors';
 import { useWriteAction } from '@/state/useWriteAction';
 
-import { mergeBackup, previewImport } from './mergeBackup';
+import { chooseActiveProfileId, mergeBackup, previewImport } from './mergeBackup';
 import { readBackup } from './readBackup';
 import { TaskCancelledError, useBackupTask, type Activity } from './useBackupTask';
 import { ExportTooLargeError, writeExport } from './writeExport';
@@ -51,14 +52,15 @@ function getImportFailure(error: unknown): Failure {
 
 export function useBackupActions(): BackupActions {
   const { clock, fileTransfer } = useServices();
-  const { database, dataStore, preferencesStore, toastStore } = useAppStores();
+  const stores = useAppStores();
+  const { database, dataStore, preferencesStore, toastStore } = stores;
   const { openScreen } = useScreenNavigation();
   const { runWrite } = useWriteAction();
   const { activity, runTask, cancelTask } = useBackupTask();
   const [failure, setFailure] = useState<Failure | null>(null);
   const [preview, setPreview] = useState<ImportPreview | null>(null);
   const [isSplitRequired, setIsSplitRequired] = useState(false);
-  const { id: activeProfileId } = useActiveProfile();
+  const profile = useActiveProfile();
   const isLocked = !canAccess({ kind: 'backup' }, useIsPremium());
 
   /** Runs one action at a time. An error that `action` does not handle shows a toast. */
@@ -104,10 +106,13 @@ export function useBackupActions(): BackupActions {
 
   /** Reports with a toast, which also reaches a user who has left the screen. */
   async function mergeAndReport(backup: Backup): Promise<void> {
-    // Until one is stored, the oldest profile is active, and the file can add an older one.
-    await preferencesStore.getState().updatePreferences({ activeProfileId });
     const { newProfiles, newSessions } = await runTask('merge', (onProgress) =>
-      dataStore.getState().commitChange((sql) => mergeBackup(sql, backup, onProgress)),
+      commitWithActiveProfile(stores, async (sql) => {
+        const plan = await mergeBackup(sql, backup, onProgress);
+        // The user can leave the screen and switch profiles while the merge runs.
+        const currentId = preferencesStore.getState().preferences.activeProfileId ?? profile.id;
+        return { ...plan, activeProfileId: await chooseActiveProfileId(sql, currentId, plan) };
+      }),
     );
     const message = backupStrings.merged(newProfiles.length, newSessions.length);
     toastStore.getState().showToast({ message, tone: 'success' });

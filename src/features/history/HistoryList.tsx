@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { CardSegment } from '@/components/CardSegment';
+import { LoadingSpinner } from '@/components/LoadingSpinner';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SPACING } from '@/components/theme/metrics';
-import { useTheme } from '@/components/theme/theme';
 import { useListContentStyle } from '@/components/useListContentStyle';
 import { useScreenNavigation } from '@/components/useScreenNavigation';
 import { commonStrings } from '@/i18n/commonStrings';
@@ -22,7 +22,6 @@ import type { HistoryPages } from './useHistoryPages';
 import { useOpenRow } from './useOpenRow';
 
 function NextPageStatus({ pages }: { pages: HistoryPages }): ReactElement | null {
-  const { colors } = useTheme();
   if (!pages.page.nextCursor) return null;
   return (
     <View style={styles.footer}>
@@ -34,7 +33,7 @@ function NextPageStatus({ pages }: { pages: HistoryPages }): ReactElement | null
           action={{ label: commonStrings.retry, onPress: pages.loadNextPage }}
         />
       ) : (
-        <ActivityIndicator aria-label={commonStrings.loading} color={colors.primary} />
+        <LoadingSpinner />
       )}
     </View>
   );

@@ -48,7 +48,10 @@ export const ProgressReport = memo(function ProgressReport({
           label={progressStrings.bestLevel}
           value={sessionCount > 0 ? formatLevel(maxN) : progressStrings.noValue}
         />
-        <StatTile label={progressStrings.sessions} value={formatInteger(sessionCount)} />
+        <StatTile
+          label={progressStrings.sessionCountLabel(sessionCount)}
+          value={formatInteger(sessionCount)}
+        />
         <StatTile label={progressStrings.timeTrained} value={formatTrainingTime(durationMs)} />
       </StatTileRow>
       {sessionCount >= MIN_CHART_SESSION_COUNT ? (

@@ -152,6 +152,12 @@ describe('import', () => {
     expect(screen.getByText('Me · 1 session')).toBeOnTheScreen();
   });
 
+  it('activates the first imported profile when the active one has no sessions', async () => {
+    await renderPreview({ sessions: [] });
+    await pressControl('Merge');
+    expect(screen.getByText('Me (2) · 3 sessions')).toBeOnTheScreen();
+  });
+
   it('finishes and reports a merge after the user has left the screen', async () => {
     const releaseSelect = holdNextSelect(await renderPreview());
     await pressControl('Merge');

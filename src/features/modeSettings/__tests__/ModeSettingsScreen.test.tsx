@@ -1,7 +1,7 @@
 import { buildProfile } from '@test/builders';
-import { advanceTime, answerDialog, pressControl, renderApp } from '@test/renderApp';
-import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { goBack } from '@test/navigateRoutes';
+import { answerDialog, pressControl, renderApp } from '@test/renderApp';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { selectProfiles } from '@/data/profileRepository';
@@ -15,12 +15,6 @@ async function openSettings(options?: Parameters<typeof renderApp>[0]) {
 
 function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-/** The action that Android's back button and the iOS swipe dispatch. */
-async function goBack() {
-  act(() => router.back());
-  await advanceTime();
 }
 
 test('saves every field and closes without a question', async () => {
