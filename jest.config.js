@@ -28,9 +28,14 @@ const createProject = (platform) => ({
 module.exports = {
   projects: [
     createProject('ios'),
-    // Pure rules and SQL have no platform branch, so they run once.
-    { ...createProject('android'), testPathIgnorePatterns: ['/src/(domain|data|content)/'] },
+    {
+      ...createProject('android'),
+      // Rules, SQL, text and scripts have no platform branch, so they run once.
+      testPathIgnorePatterns: ['<rootDir>/src/(domain|data|content|i18n)/', '<rootDir>/scripts/'],
+    },
   ],
+  // The default leaves a core idle, which halves a 2-core machine.
+  maxWorkers: '100%',
   // The first route test on a cold transform cache compiles the whole app.
   testTimeout: 120_000,
 };

@@ -2,7 +2,7 @@ import { formatInterval, formatTrainingTime } from '../progressStrings';
 
 test.each([
   [0, '0 min'],
-  [45_000, '45 s'],
+  [45_000, '45\u00A0s'],
   [3_599_999, '59 min'],
   [3_600_000, '1 h'],
   [14_999_000, '4.1 h'],
