@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
 
+import { muteVolume } from './settingsActions';
+
 test('keeps a dragged volume after a reload', async ({ page }) => {
   await page.goto('/settings?sessions=0');
-  const slider = page.getByRole('slider', { name: 'Volume' });
 
-  await slider.dragTo(page.getByText('Volume', { exact: true }));
-  await expect(page.getByText('Muted')).toBeVisible();
+  await muteVolume(page);
   // Home's query runs after the queued saves.
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByText('No sessions yet').waitFor();

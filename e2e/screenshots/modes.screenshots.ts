@@ -1,5 +1,6 @@
 import { test, type Page } from '@playwright/test';
 
+import { muteVolume } from '../settingsActions';
 import { captureScreen } from './captureScreen';
 
 function pressButton(page: Page, name: string | RegExp) {
@@ -49,7 +50,7 @@ for (const [name, parameter] of Object.entries(LEVEL_QUERY_FAULTS)) {
 
 test('sound sets at a volume of 0', async ({ page }) => {
   await page.goto('/settings?sessions=0');
-  await page.getByRole('slider', { name: 'Volume' }).dragTo(page.getByText('Volume'));
+  await muteVolume(page);
   await captureScreen(page, 'settings-muted');
   await pressButton(page, 'Mode settings');
   await pressButton(page, 'Play Letters');

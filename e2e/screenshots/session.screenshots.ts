@@ -2,6 +2,7 @@ import { test, type Page } from '@playwright/test';
 
 import { COUNTDOWN_STEP_MS, MAX_PAUSE_MS } from '@/domain/sessionMachine';
 
+import { muteVolume } from '../settingsActions';
 import { captureScreen } from './captureScreen';
 import { openWithPausedClock, pressButton } from './sessionActions';
 
@@ -63,8 +64,7 @@ test('sound failure', async ({ page }) => {
 
 test('volume offer', async ({ page }) => {
   await page.goto('/settings?sessions=0');
-  await page.getByRole('slider', { name: 'Volume' }).click({ position: { x: 1, y: 10 } });
-  await page.getByText('Muted').waitFor();
+  await muteVolume(page);
   await pressButton(page, 'Close');
   await pressButton(page, 'Start');
   await captureScreen(page, 'session-volume-offer');
