@@ -8,6 +8,7 @@ import { MiniGrid } from '@/components/stimuli/MiniGrid';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/components/theme/metrics';
 import { useTheme } from '@/components/theme/theme';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { useScreenNavigation } from '@/components/useScreenNavigation';
 import type { HomeData } from '@/data/homeQueries';
 import { getPlannedDurationMs } from '@/domain/modeSettings';
@@ -23,10 +24,13 @@ interface TodayCardProps {
 
 function EmptyTodayCard({ profile, homeData }: TodayCardProps): ReactElement {
   const { colors } = useTheme();
+  const isShort = useIsShortWindow();
   const minutes = Math.round(getPlannedDurationMs(profile.settings, profile.currentN) / 60_000);
   return (
-    <Card style={styles.empty}>
-      <MiniGrid size={52} cellColor={colors.border} litCells={{ 2: colors.primary }} />
+    <Card style={[styles.empty, !isShort && styles.spacious]}>
+      {!isShort && (
+        <MiniGrid size={52} cellColor={colors.border} litCells={{ 2: colors.primary }} />
+      )}
       <Text variant="label" align="center">
         {homeData.trainingDates.length === 0
           ? homeStrings.noSessions(profile.currentN)
@@ -66,5 +70,6 @@ export function TodayCard({ profile, homeData }: TodayCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  empty: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xl },
+  empty: { alignItems: 'center', gap: SPACING.sm },
+  spacious: { paddingVertical: SPACING.xl },
 });
