@@ -31,7 +31,7 @@ function EmptyTodayCard({ profile, homeData }: TodayCardProps): ReactElement {
       {!isShort && (
         <MiniGrid size={52} cellColor={colors.border} litCells={{ 2: colors.primary }} />
       )}
-      <Text variant="label" align="center">
+      <Text variant={isShort ? 'smallLabel' : 'label'} align="center">
         {homeData.trainingDates.length === 0
           ? homeStrings.noSessions(profile.currentN)
           : homeStrings.noSessionsToday}
