@@ -7,6 +7,7 @@ import { createProfile, DEFAULT_PROFILE_NAME, type Profile } from '@/domain/prof
 import { pickElement, type Random } from '@/domain/random';
 import { createSessionResult, type SessionResult } from '@/domain/session';
 import { SOUND_SETS } from '@/domain/soundSets';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { createSeededId, createSeededRandom } from './seededRandom';
 import { simulateResponses } from './simulatedResponses';
@@ -20,7 +21,6 @@ export interface SimulationOptions {
   endTimeMs: number;
 }
 
-const DAY_MS = 86_400_000;
 const SESSION_SPACING_MS = 120_000;
 const MIXED_MODE_IDS = ['preset.crab-back', 'preset.arithmetic', 'position-color-image-audio'];
 
@@ -31,7 +31,7 @@ function drawStartTimes({ sessionCount, endTimeMs }: SimulationOptions, random: 
     if (daysAgo > 4 && random() < 1 / 6) continue;
     const dailyCount = daysAgo === 0 ? 3 : 3 + Math.floor(random() * 12);
     for (let index = 1; index <= dailyCount; index += 1) {
-      startTimes.push(endTimeMs - daysAgo * DAY_MS - index * SESSION_SPACING_MS);
+      startTimes.push(endTimeMs - daysAgo * millisecondsInDay - index * SESSION_SPACING_MS);
     }
   }
   return startTimes.slice(0, sessionCount).reverse();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RAISE_THRESHOLD } from '@/domain/adaptation';
+import { RAISE_PERCENT, RAISE_THRESHOLD } from '@/domain/adaptation';
 
 import { RADIUS } from './theme/metrics';
 import { createStylesHook } from './theme/theme';
@@ -30,7 +30,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   threshold: {
     position: 'absolute',
     top: -3,
-    left: `${RAISE_THRESHOLD * 100}%`,
+    left: `${RAISE_PERCENT}%`,
     width: 2,
     height: 12,
     borderRadius: 1,

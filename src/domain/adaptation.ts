@@ -2,7 +2,10 @@ import { LIMITS } from './limits';
 import type { Profile } from './profile';
 
 export const RAISE_THRESHOLD = 0.8;
-export const LOW_SCORE_THRESHOLD = 0.5;
+const LOW_SCORE_THRESHOLD = 0.5;
+
+export const RAISE_PERCENT = RAISE_THRESHOLD * 100;
+export const LOW_SCORE_PERCENT = LOW_SCORE_THRESHOLD * 100;
 
 /** This many low scores in a row lower the level. */
 export const LOW_SCORE_LIMIT = LIMITS.failStreak.max + 1;

@@ -1,10 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date, `yyyy-MM-dd`, with no time zone. Sorts as text. */
 export type LocalDate = string;
-
-const DAY_MS = 86_400_000;
 
 /** The device's calendar date at `timeMs`. */
 export function getLocalDate(timeMs: number): LocalDate {
@@ -18,9 +17,11 @@ export function parseLocalDate(localDate: LocalDate): Date {
 
 /** Days since 1970-01-01. Counted in UTC, where daylight saving shortens no day. */
 export function getDayNumber(localDate: LocalDate): number {
-  return Date.parse(localDate) / DAY_MS;
+  return Date.parse(localDate) / millisecondsInDay;
 }
 
 export function shiftLocalDate(localDate: LocalDate, dayCount: number): LocalDate {
-  return new Date((getDayNumber(localDate) + dayCount) * DAY_MS).toISOString().slice(0, 10);
+  return new Date((getDayNumber(localDate) + dayCount) * millisecondsInDay)
+    .toISOString()
+    .slice(0, 10);
 }

@@ -8,7 +8,7 @@ export const PRESETS = MODES.filter(({ family }) => family === 'preset');
 export const WORKSHOP_VARIANTS = MODES.filter(({ combinationId }) => combinationId !== null);
 
 /** Orders modes with equal stream counts by the first stream in which they differ. */
-function compareStreams(left: Mode, right: Mode): number {
+function compareStreamOrder(left: Mode, right: Mode): number {
   const differences = left.streams.map(
     (stream, index) => STREAMS.indexOf(stream) - STREAMS.indexOf(getElement(right.streams, index)),
   );
@@ -18,7 +18,9 @@ function compareStreams(left: Mode, right: Mode): number {
 /** Each combination, represented by its forward variant with one object. Fewest streams first. */
 export const COMBINATIONS = WORKSHOP_VARIANTS.filter(
   ({ crab, objects }) => !crab && objects === 1,
-).sort((left, right) => left.streams.length - right.streams.length || compareStreams(left, right));
+).sort(
+  (left, right) => left.streams.length - right.streams.length || compareStreamOrder(left, right),
+);
 
 /** Every variant of the combination of `mode`. A preset is its own only variant. */
 export function getVariants(mode: Mode): Mode[] {

@@ -8,7 +8,7 @@ export interface Reminder {
   weekdays: readonly Day[];
 }
 
-const ALL_WEEKDAYS: readonly Day[] = [0, 1, 2, 3, 4, 5, 6];
+export const ALL_WEEKDAYS: readonly Day[] = [0, 1, 2, 3, 4, 5, 6];
 
 export const DEFAULT_REMINDER: Reminder = { enabled: false, time: '18:00', weekdays: ALL_WEEKDAYS };
 
@@ -29,9 +29,15 @@ export function toggleWeekday(reminder: Reminder, weekday: Day): Reminder {
   return { ...reminder, weekdays };
 }
 
+export function parseTime(time: string): { hour: number; minute: number } {
+  const match = /^([01]\d|2[0-3]):([0-5]\d)$/.exec(time);
+  if (!match) throw new RangeError(`time must have the format HH:mm, received "${time}"`);
+  return { hour: Number(match[1]), minute: Number(match[2]) };
+}
+
 /** `time` (`HH:mm`) on the local calendar day that is `dayCount` days after `date`. */
 export function getDateAtTime(date: Date, time: string, dayCount = 0): Date {
-  const [hour, minute] = time.split(':').map(Number);
+  const { hour, minute } = parseTime(time);
   return new Date(date.getFullYear(), date.getMonth(), date.getDate() + dayCount, hour, minute);
 }
 

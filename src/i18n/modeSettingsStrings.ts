@@ -1,4 +1,4 @@
-import { LOW_SCORE_LIMIT, LOW_SCORE_THRESHOLD, RAISE_THRESHOLD } from '@/domain/adaptation';
+import { LOW_SCORE_LIMIT, LOW_SCORE_PERCENT, RAISE_PERCENT } from '@/domain/adaptation';
 import { getPlannedDurationMs, getTrialCount } from '@/domain/modeSettings';
 import type { FieldUnit, NumericField, SettingsValues } from '@/domain/settingsDraft';
 
@@ -30,7 +30,7 @@ export const modeSettingsStrings = {
     `Use ${min} to ${max}${UNITS[unit].suffix}`,
   wholeNumberError: (min: string, max: string) => `Use a whole number, ${min} to ${max}`,
   adaptive: 'Adapt to my score',
-  adaptiveOnHint: `Up at ${RAISE_THRESHOLD * 100}%, down after ${LOW_SCORE_LIMIT} in a row below ${LOW_SCORE_THRESHOLD * 100}%`,
+  adaptiveOnHint: `Up at ${RAISE_PERCENT}%, down after ${LOW_SCORE_LIMIT} in a row below ${LOW_SCORE_PERCENT}%`,
   adaptiveOffHint: 'The level stays where you set it',
   lengthAndPace: 'Length and pace',
   matchRateHint: 'How often a trial matches',

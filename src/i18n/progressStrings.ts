@@ -1,3 +1,5 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import type { LocalDate } from '@/domain/localDate';
 import {
   MIN_CHART_SESSION_COUNT,
@@ -16,16 +18,15 @@ import {
   joinDetails,
 } from './format';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-
 /** "45 s", "12 min", "4.1 h", "412 h". Rounds down, so it never claims time that was not spent. */
 export function formatTrainingTime(durationMs: number): string {
   if (durationMs === 0) return '0 min';
-  if (durationMs < MINUTE_MS) return formatDuration(durationMs);
-  if (durationMs < HOUR_MS) return `${Math.floor(durationMs / MINUTE_MS)} min`;
-  if (durationMs < 100 * HOUR_MS) return `${Math.floor((durationMs * 10) / HOUR_MS) / 10} h`;
-  return `${formatInteger(Math.floor(durationMs / HOUR_MS))} h`;
+  if (durationMs < millisecondsInMinute) return formatDuration(durationMs);
+  if (durationMs < millisecondsInHour)
+    return `${Math.floor(durationMs / millisecondsInMinute)} min`;
+  if (durationMs < 100 * millisecondsInHour)
+    return `${Math.floor((durationMs * 10) / millisecondsInHour) / 10} h`;
+  return `${formatInteger(Math.floor(durationMs / millisecondsInHour))} h`;
 }
 
 /** "5 – 11 Jan 2027" in one month, else "13 Dec 2026 – 11 Jan 2027". */

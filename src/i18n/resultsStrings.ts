@@ -1,7 +1,7 @@
 import {
   LOW_SCORE_LIMIT,
-  LOW_SCORE_THRESHOLD,
-  RAISE_THRESHOLD,
+  LOW_SCORE_PERCENT,
+  RAISE_PERCENT,
   type AdaptationReason,
 } from '@/domain/adaptation';
 import { getMode } from '@/domain/modes';
@@ -28,9 +28,6 @@ export const resultsStrings = {
   leave: 'Leave',
 } as const;
 
-const RAISE_PERCENT = `${RAISE_THRESHOLD * 100}%`;
-const LOW_PERCENT = `${LOW_SCORE_THRESHOLD * 100}%`;
-
 /** The level of the next session, and the reason for it. */
 export function describeAdaptation({ session, adaptation }: SessionResult): {
   title: string;
@@ -41,14 +38,14 @@ export function describeAdaptation({ session, adaptation }: SessionResult): {
   const streamName = getStreamName(limitingStream.stream, getMode(session.modeId));
   const limit = `${streamName} scored ${getStreamPercent(limitingStream)}%.`;
   const hasOneStream = session.perStream.length === 1;
-  const success = `${hasOneStream ? 'You' : 'Every stream'} reached ${RAISE_PERCENT}.`;
-  const lowScores = `${LOW_SCORE_LIMIT} scores under ${LOW_PERCENT} in a row`;
+  const success = `${hasOneStream ? 'You' : 'Every stream'} reached ${RAISE_PERCENT}%.`;
+  const lowScores = `${LOW_SCORE_LIMIT} scores under ${LOW_SCORE_PERCENT}% in a row`;
 
   const reasons: Record<AdaptationReason, string> = {
     raised: success,
     atMaximum: `${success} This is the highest level.`,
-    belowRaiseThreshold: `${limit} Reach ${RAISE_PERCENT}${hasOneStream ? '' : ' in every stream'} to move up.`,
-    lowScore: `${limit} That’s ${adaptation.failStreak} of ${LOW_SCORE_LIMIT} scores under ${LOW_PERCENT} before the level drops.`,
+    belowRaiseThreshold: `${limit} Reach ${RAISE_PERCENT}%${hasOneStream ? '' : ' in every stream'} to move up.`,
+    lowScore: `${limit} That’s ${adaptation.failStreak} of ${LOW_SCORE_LIMIT} scores under ${LOW_SCORE_PERCENT}% before the level drops.`,
     lowered: `${limit} After ${lowScores}, the level drops by one.`,
     atMinimum: `${limit} That’s ${lowScores}, but this is the lowest level.`,
     adaptationOff: `${limit} Your level is fixed in Mode settings.`,

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { adaptLevel } from '../adaptation';
 import { LIMITS } from '../limits';
 import { getTrialCount } from '../modeSettings';
@@ -9,8 +11,6 @@ import { parseFields } from './parseFields';
 import type { TrialLog } from './trialLog';
 import { parseTrialLog } from './trialLogChecks';
 
-const HOUR_MS = 3_600_000;
-
 /** The westernmost and easternmost time zones, and UTC for the date between them. */
 const UTC_OFFSET_HOURS = [0, -12, 14];
 
@@ -21,7 +21,7 @@ const SCORE_TOLERANCE = 1e-6;
 function isLocalDatePossible({ startedAt, localDate }: SessionFields): boolean {
   const startTimeMs = Date.parse(startedAt);
   return UTC_OFFSET_HOURS.some((offsetHours) =>
-    new Date(startTimeMs + offsetHours * HOUR_MS).toISOString().startsWith(localDate),
+    new Date(startTimeMs + offsetHours * millisecondsInHour).toISOString().startsWith(localDate),
   );
 }
 

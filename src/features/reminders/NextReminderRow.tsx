@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { ListRow } from '@/components/ListRow';
@@ -7,15 +8,13 @@ import { formatNextReminder, reminderStrings } from '@/i18n/reminderStrings';
 import { useServices } from '@/state/contexts';
 import { useLocaleSettings } from '@/state/useLocaleSettings';
 
-const MINUTE_MS = 60_000;
-
 /** The wall time. Updates at the start of each minute and on a return to the foreground. */
 function useWallTimeMs(): number {
   const { clock, lifecycle } = useServices();
   const [nowMs, setNowMs] = useState(clock.getWallTimeMs);
   useEffect(() => {
     const updateTime = (): void => setNowMs(clock.getWallTimeMs());
-    const timeout = setTimeout(updateTime, MINUTE_MS - (nowMs % MINUTE_MS));
+    const timeout = setTimeout(updateTime, millisecondsInMinute - (nowMs % millisecondsInMinute));
     const removeListener = lifecycle.addListener(updateTime);
     return () => {
       clearTimeout(timeout);

@@ -1,12 +1,12 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
+import { ALL_WEEKDAYS, parseTime } from '@/domain/reminder';
 import { notificationStrings } from '@/i18n/notificationStrings';
 
 import type { NotificationPermission, Scheduler } from './scheduler';
 
 const CHANNEL_ID = 'reminders';
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const ANDROID_12_API_LEVEL = 31;
 const EXACT_ALARM_SETTINGS_ACTION = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
 
@@ -71,7 +71,7 @@ async function ensureChannel(): Promise<void> {
 async function scheduleReminders(time: string, weekdays: readonly number[]): Promise<string[]> {
   const { hour, minute } = parseTime(time);
   await ensureChannel();
-  const unusedWeekdays = WEEKDAYS.filter((weekday) => !weekdays.includes(weekday));
+  const unusedWeekdays = ALL_WEEKDAYS.filter((weekday) => !weekdays.includes(weekday));
   await cancelNotifications(unusedWeekdays.map(getNotificationId));
   return Promise.all(
     weekdays.map((weekday) =>
@@ -104,10 +104,4 @@ async function cancelNotifications(notificationIds: readonly string[]): Promise<
 /** Scheduling with an existing id replaces that notification, so a weekday never has two. */
 function getNotificationId(weekday: number): string {
   return `reminder-${weekday}`;
-}
-
-function parseTime(time: string): { hour: number; minute: number } {
-  const match = /^([01]\d|2[0-3]):([0-5]\d)$/.exec(time);
-  if (!match) throw new RangeError(`time must have the format HH:mm, received "${time}"`);
-  return { hour: Number(match[1]), minute: Number(match[2]) };
 }

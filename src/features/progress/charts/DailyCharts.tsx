@@ -1,13 +1,14 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import type { ProgressData } from '@/data/progressQueries';
+import { RAISE_PERCENT } from '@/domain/adaptation';
 import { getElement } from '@/domain/arrays';
 import { getAxisInterval, getMeanN, getMeanPercent, type DailyTotals } from '@/domain/progress';
 import { formatLevel } from '@/i18n/format';
 import { progressStrings } from '@/i18n/progressStrings';
 
 import { ChartCard } from './ChartCard';
-import { createChartModels, RAISE_PERCENT } from './chartModel';
+import { createChartModels } from './chartModel';
 
 /** The level and score charts. They share the selected day, which is the latest until a touch. */
 export function DailyCharts({ data: { days, filter } }: { data: ProgressData }): ReactElement {

@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 
-import { RAISE_THRESHOLD, LOW_SCORE_THRESHOLD } from '@/domain/adaptation';
+import { RAISE_PERCENT, LOW_SCORE_PERCENT } from '@/domain/adaptation';
 import { getElement } from '@/domain/arrays';
 import { clampToLimit, LIMITS } from '@/domain/limits';
 import { getDayNumber } from '@/domain/localDate';
@@ -22,8 +22,6 @@ export interface ChartModel {
   threshold: number | null;
   summary: string;
 }
-
-export const RAISE_PERCENT = RAISE_THRESHOLD * 100;
 
 const MAX_SPARSE_DAY_COUNT = 90;
 const MAX_LEVEL_TICK_COUNT = 7;
@@ -82,7 +80,7 @@ export function createChartModels(
       isDense,
       points: scorePoints,
       secondaryPoints: [],
-      valueTicks: [0, LOW_SCORE_THRESHOLD * 100, RAISE_PERCENT, 100].map((value) => ({
+      valueTicks: [0, LOW_SCORE_PERCENT, RAISE_PERCENT, 100].map((value) => ({
         value,
         label: progressStrings.percent(value),
       })),
